@@ -1,0 +1,22 @@
+// Packages that are published as untranspiled source or as ES modules only.
+const TRANSPILED_PACKAGES = [
+  '@react-native',
+  'react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'i18next',
+  'react-i18next',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['src', 'test'],
+  testPathIgnorePatterns: ['<rootDir>/test/(bundle|e2e)/'],
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+  transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+};

@@ -1,0 +1,5 @@
+export const PERMISSION_STATUS = {
+  granted: 'granted',
+  denied: 'denied',
+  undetermined: 'undetermined',
+};
