@@ -1,0 +1,6 @@
+export const PARSE_OUTCOME = Object.freeze({
+  matched: 'matched',
+  unconfirmed: 'unconfirmed',
+  ambiguous: 'ambiguous',
+  notFound: 'notFound',
+});
