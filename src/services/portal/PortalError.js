@@ -30,3 +30,16 @@ export class PortalError extends Error {
     this.serverMessage = serverMessage;
   }
 }
+
+/** A rejection handler for a storage operation that a portal call depends on. */
+export function throwStorageError() {
+  throw new PortalError(PORTAL_ERROR.storageFailed);
+}
+
+/** Returns the fields of a PortalError for an action. Any other error is a defect and is rethrown. */
+export function serializeError(error) {
+  if (!(error instanceof PortalError)) {
+    throw error;
+  }
+  return {code: error.code, serverMessage: error.serverMessage};
+}

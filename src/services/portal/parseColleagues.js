@@ -3,12 +3,8 @@ import {colleagueSchema} from './responseSchemas';
 
 const MAX_COLLEAGUE_COUNT = 50000;
 
-/** Returns the well-formed entries of a directory response, one for each id. */
-export function parseColleagues(entries) {
-  if (entries.length > MAX_COLLEAGUE_COUNT) {
-    throw new PortalError(PORTAL_ERROR.directoryTooLarge);
-  }
-
+/** Returns the well-formed `entries`, one for each id. */
+export function filterValidColleagues(entries) {
   const colleaguesById = new Map();
   for (const entry of entries) {
     const colleague = colleagueSchema.safeParse(entry).data;
@@ -16,9 +12,17 @@ export function parseColleagues(entries) {
       colleaguesById.set(colleague.id, colleague);
     }
   }
+  return [...colleaguesById.values()];
+}
 
-  if (entries.length > 0 && colleaguesById.size === 0) {
+/** Validates the `colleagues` of a directory response. */
+export function parseColleagues(entries) {
+  if (entries.length > MAX_COLLEAGUE_COUNT) {
+    throw new PortalError(PORTAL_ERROR.directoryTooLarge);
+  }
+  const colleagues = filterValidColleagues(entries);
+  if (entries.length > 0 && colleagues.length === 0) {
     throw new PortalError(PORTAL_ERROR.unexpectedResponse);
   }
-  return [...colleaguesById.values()];
+  return colleagues;
 }

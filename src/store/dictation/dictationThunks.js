@@ -1,0 +1,74 @@
+import {ABORT_REASON, DRAFT_STATUS, STOP_REASON} from '../draft/draftConstants';
+import {
+  selectDraft,
+  selectDraftStatus,
+  selectIsListening,
+  selectIsListeningHandsFree,
+} from '../draft/draftSelectors';
+import {
+  draftCleared,
+  handsFreeEnabled,
+  listeningAborted,
+  listeningRequested,
+  listeningStopped,
+} from '../draft/draftSlice';
+
+const MIN_HOLD_DURATION_MS = 400;
+const STARTABLE_STATUSES = [DRAFT_STATUS.idle, DRAFT_STATUS.notFound, DRAFT_STATUS.emptyBody];
+
+function selectIsHolding(state) {
+  return selectIsListening(state) && !selectIsListeningHandsFree(state);
+}
+
+export const startListening =
+  ({isHandsFree}) =>
+  (dispatch, getState) => {
+    if (STARTABLE_STATUSES.includes(selectDraftStatus(getState()))) {
+      dispatch(listeningRequested({isHandsFree, requestedAtMs: Date.now()}));
+    }
+  };
+
+export const stopListening = stopReason => (dispatch, getState) => {
+  const status = selectDraftStatus(getState());
+  if (status === DRAFT_STATUS.listening) {
+    dispatch(listeningStopped(stopReason));
+  } else if (status === DRAFT_STATUS.startingRecognition) {
+    // No audio has been captured, so there is no result to wait for.
+    dispatch(draftCleared());
+  }
+};
+
+/** A press of the talk button starts listening, or finishes it if it is in progress. */
+export const toggleListening =
+  ({isHandsFree}) =>
+  (dispatch, getState) => {
+    dispatch(
+      selectIsListening(getState())
+        ? stopListening(STOP_REASON.user)
+        : startListening({isHandsFree}),
+    );
+  };
+
+export const releaseHold = () => (dispatch, getState) => {
+  if (!selectIsHolding(getState())) {
+    return;
+  }
+  const {status, requestedAtMs, transcript} = selectDraft(getState());
+  const isTap = Date.now() - requestedAtMs < MIN_HOLD_DURATION_MS && transcript === '';
+  if (isTap || status === DRAFT_STATUS.startingRecognition) {
+    dispatch(listeningAborted(ABORT_REASON.holdTooShort));
+  } else {
+    dispatch(stopListening(STOP_REASON.user));
+  }
+};
+
+// The finger can stay on the button after the hold has ended; its later movements do nothing.
+const dispatchWhileHolding = action => (dispatch, getState) => {
+  if (selectIsHolding(getState())) {
+    dispatch(action);
+  }
+};
+
+export const cancelHold = () => dispatchWhileHolding(draftCleared());
+export const lockHold = () => dispatchWhileHolding(handsFreeEnabled());
+export const interruptHold = () => dispatchWhileHolding(stopListening(STOP_REASON.interrupted));

@@ -1,0 +1,7 @@
+export const MESSAGE_STATUS = {
+  countdown: 'countdown',
+  sending: 'sending',
+  sent: 'sent',
+  failed: 'failed',
+  cancelled: 'cancelled',
+};
