@@ -9,7 +9,8 @@ export const project = objectsById[rootObject];
 
 // Maps the id of each group and file under `id` to its path relative to ios/.
 function collectPaths(id, parentPath) {
-  const {children = [], path: ownPath = ''} = objectsById[id];
+  // A dangling id must fail the test of references, not the import of this module.
+  const {children = [], path: ownPath = ''} = objectsById[id] ?? {};
   const fullPath = path.join(parentPath, ownPath);
   return Object.assign({[id]: fullPath}, ...children.map(child => collectPaths(child, fullPath)));
 }
