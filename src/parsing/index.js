@@ -1,4 +1,6 @@
-export {createNameIndex, hasNamesake, searchColleagues} from './nameIndex';
+export {hasNamesake} from './hasNamesake';
+export {createNameIndex} from './nameIndex';
 export {normalizeText} from './normalizeText';
 export {PARSE_OUTCOME} from './parseOutcome';
 export {parseTranscript} from './parseTranscript';
+export {searchColleagues} from './searchColleagues';

@@ -1,37 +1,86 @@
-import {normalizeText} from './normalizeText';
+import {addToGroup} from './collections';
+import {createNameParser} from './nameWords';
+import {extractWords} from './normalizeText';
+import {isFirstNameAmong} from './spellingVariant';
+import {getConsonantKey} from './stemming';
 
-const CASE_ENDING = /(ому|ему|ого|его|ой|ей|ом|ем|ым|им|ою|ею|[аяуюеыийь])$/;
+function groupWordsByInitial(words) {
+  const wordsByInitial = new Map();
+  for (const word of words) {
+    if (word.latinText) {
+      const initials = new Set([word.text[0], word.latinText[0], word.looseSpelling[0]]);
+      initials.forEach(initial => addToGroup(wordsByInitial, initial, word));
+    } else {
+      addToGroup(wordsByInitial, word.text[0], word);
+    }
+  }
+  return wordsByInitial;
+}
 
-export const getStem = word => normalizeText(word).replace(CASE_ENDING, '');
+/** Returns each distinct department and position as `{text, entries}`, with a space before each word. */
+function createLabels(entries) {
+  const entriesByLabel = new Map();
+  for (const entry of entries) {
+    addToGroup(entriesByLabel, entry.colleague.department, entry);
+    addToGroup(entriesByLabel, entry.colleague.position, entry);
+  }
+  return [...entriesByLabel]
+    .filter(([label]) => label)
+    .map(([label, labelEntries]) => ({
+      text: ` ${extractWords(label).join(' ')}`,
+      entries: labelEntries,
+    }));
+}
 
-const getFullName = ({firstName, lastName}) =>
-  [firstName, lastName]
-    .map(name => normalizeText(name ?? ''))
-    .sort()
-    .join(' ');
-
+/**
+ * Builds the lookup tables for `colleagues`, without changing them. An entry is a colleague with
+ * the words of their name; a word lists its entries. Inactive colleagues are indexed too, so that
+ * their names are recognised and do not fall to someone similar.
+ *
+ * Lookups cache inflected forms inside the index, so it must not be frozen or kept in the store.
+ */
 export function createNameIndex(colleagues) {
-  return colleagues
-    .filter(colleague => colleague.active)
-    .map(colleague => {
-      const fullName = getFullName(colleague);
-      return {colleague, fullName, stems: fullName.split(' ').map(getStem)};
-    });
-}
+  const getNameWords = createNameParser();
+  const words = [];
+  const wordsByKey = new Map();
 
-export function hasNamesake(colleague, nameIndex) {
-  const fullName = getFullName(colleague);
-  return nameIndex.some(
-    entry => entry.fullName === fullName && entry.colleague.id !== colleague.id,
+  const entries = colleagues.map((colleague, index) => {
+    const entry = {colleague, index, words: getNameWords(colleague), gender: null};
+    for (const word of entry.words) {
+      if (word.entries.length === 0) {
+        words.push(word);
+        addToGroup(wordsByKey, getConsonantKey(word.text), word);
+      }
+      word.entries.push(entry);
+    }
+    return entry;
+  });
+
+  // Search results follow this order. Normalised Cyrillic sorts alphabetically by code unit.
+  words.sort((word, otherWord) =>
+    word.text < otherWord.text ? -1 : Number(word.text > otherWord.text),
   );
+
+  return {
+    entryCount: entries.length,
+    wordsByKey,
+    wordsByInitial: groupWordsByInitial(words),
+    labels: createLabels(entries),
+  };
 }
 
-export function searchColleagues(query, nameIndex, maxCount) {
-  const terms = normalizeText(query).split(' ').filter(Boolean);
-  return nameIndex
-    .filter(
-      entry => terms.length > 0 && terms.every(term => ` ${entry.fullName}`.includes(` ${term}`)),
-    )
-    .slice(0, maxCount)
-    .map(entry => entry.colleague);
+/** Returns the indexed words that have a spelling with the same first letter as `text`. */
+export function getWordsByInitial(nameIndex, text) {
+  return nameIndex.wordsByInitial.get(text[0]) ?? [];
+}
+
+/** Returns the indexed words that have the same consonants as `text`. */
+export function getWordsByConsonants(nameIndex, text) {
+  return nameIndex.wordsByKey.get(getConsonantKey(text)) ?? [];
+}
+
+/** Returns the indexed first names that `names` lists. */
+export function findFirstNameWords(nameIndex, names) {
+  const wordGroups = new Set(names.map(name => getWordsByConsonants(nameIndex, name)));
+  return [].concat(...wordGroups).filter(word => isFirstNameAmong(word, names));
 }

@@ -1,33 +1,72 @@
-import {getStem} from './nameIndex';
+import {countCommandRemainder, parseLeadingCommand, parseTrailingCommand} from './commandPhrase';
+import {hasSharedCase} from './grammar';
+import {matchName} from './matchName';
+import {extractBody} from './messageBody';
 import {PARSE_OUTCOME} from './parseOutcome';
+import {resolveRecipient} from './resolveRecipient';
+import {tokenizeTranscript} from './tokenizeTranscript';
+import {parseUnknownName} from './unknownName';
 
-const COMMAND = /^\s*(скажи|напиши|передай|отправь|сообщи)\s*/i;
-const SEPARATOR = /^[\s,]*(что\s+)?/i;
-
-export function parseTranscript(transcript, nameIndex) {
-  const start = transcript.match(COMMAND)?.[0].length ?? 0;
-  const words = [...transcript.slice(start).matchAll(/[а-яё-]+/gi)].slice(0, 2);
-  let entries = nameIndex;
-  let end = start;
-  for (const word of words) {
-    const stem = getStem(word[0]);
-    const matches = entries.filter(entry => entry.stems.includes(stem));
-    if (matches.length === 0 && end > start && word[0] === word[0].toLowerCase()) {
-      break;
-    }
-    entries = matches;
-    end = start + word.index + word[0].length;
+/** Returns `{outcome, matches, wordCount, fitsCommand}` for the name that `tokens` start with. */
+function parseName(tokens, command, nameIndex) {
+  const matches = matchName(tokens, command, nameIndex);
+  const recipient = resolveRecipient(matches, tokens, command, nameIndex);
+  if (recipient) {
+    const {words, cases} = matches[0];
+    const fitsCommand = cases.length === 0 || hasSharedCase(cases, command.cases);
+    return {...recipient, wordCount: words.length, fitsCommand};
   }
-  const candidates = end > start ? entries.map(entry => entry.colleague) : [];
-  const bodyStart = end + transcript.slice(end).match(SEPARATOR)[0].length;
+  const {suggestions, wordCount} = parseUnknownName(tokens, command, nameIndex);
   return {
-    outcome:
-      [PARSE_OUTCOME.notFound, PARSE_OUTCOME.matched][candidates.length] ?? PARSE_OUTCOME.ambiguous,
-    candidates,
-    candidateRanks: candidates.map(() => 0),
-    body: transcript.slice(bodyStart).trimEnd(),
-    nameRange: end > start ? {start, end} : null,
-    bodyStart,
-    hasCommand: start > 0,
+    outcome: PARSE_OUTCOME.notFound,
+    matches: suggestions,
+    wordCount: Math.max(wordCount, matches[0]?.words.length ?? 0),
+    fitsCommand: true,
+  };
+}
+
+/** Returns the `name`, the `command` before or after it, and how many `tokens` they take together. */
+function parseAddress(tokens, leadingCommand, nameIndex) {
+  const name = parseName(tokens, leadingCommand, nameIndex);
+  const trailingCommand =
+    !leadingCommand.isSpoken && parseTrailingCommand(tokens.slice(name.wordCount));
+  if (trailingCommand) {
+    // The verb is a command in «Ивана спроси», which is in its case, and the body in «Иван спроси».
+    const governedName = parseName(tokens, trailingCommand, nameIndex);
+    if (governedName.fitsCommand && governedName.wordCount === name.wordCount) {
+      const tokenCount = name.wordCount + trailingCommand.tokenCount;
+      return {name: governedName, command: trailingCommand, tokenCount};
+    }
+  }
+  return {name, command: leadingCommand, tokenCount: name.wordCount};
+}
+
+/**
+ * Splits `transcript` into a recipient and a body. See docs/name-matching.md for the rules and
+ * for the fields of the result.
+ */
+export function parseTranscript(transcript, nameIndex) {
+  const tokens = tokenizeTranscript(transcript);
+  const leadingCommand = parseLeadingCommand(tokens);
+  const nameTokens = tokens.slice(leadingCommand.tokenCount);
+  const {name, command, tokenCount} = parseAddress(nameTokens, leadingCommand, nameIndex);
+
+  const addressTokenCount =
+    leadingCommand.tokenCount +
+    tokenCount +
+    countCommandRemainder(nameTokens.slice(tokenCount), command);
+  // With neither a command nor a name, what looked like filler words is the message.
+  const skippedTokenCount = command.isSpoken || name.wordCount > 0 ? addressTokenCount : 0;
+
+  return {
+    outcome: name.outcome,
+    candidates: name.matches.map(match => match.entry.colleague),
+    candidateRanks: name.matches.map(match => match.rank),
+    ...extractBody(transcript, tokens, skippedTokenCount, command),
+    nameRange:
+      name.wordCount > 0
+        ? {start: nameTokens[0].start, end: nameTokens[name.wordCount - 1].end}
+        : null,
+    hasCommand: command.isSpoken,
   };
 }

@@ -1,0 +1,103 @@
+import {extractWords} from './normalizeText';
+import {matchSearchTerm} from './searchTerms';
+
+// Bounds the cost of a pasted paragraph. No name with its department and position needs more.
+const MAX_TERM_COUNT = 8;
+
+/** Returns the best rank of each entry under one term, by `entry.index`; 0 means no match. */
+function rankEntries(termMatches, entryCount) {
+  const ranks = new Uint8Array(entryCount);
+  for (const {entries, rank} of termMatches) {
+    for (let index = 0; index < entries.length; index++) {
+      ranks[entries[index].index] ||= rank;
+    }
+  }
+  return ranks;
+}
+
+/** Returns the entries that match every term, in groups of ascending total rank. */
+function intersectTerms(matchesByTerm, entryCount) {
+  const [firstMatches, ...otherMatches] = matchesByTerm;
+  const otherRanks = otherMatches.map(termMatches => rankEntries(termMatches, entryCount));
+  const entriesByRank = [];
+  for (const {entries, rank} of firstMatches) {
+    for (const entry of entries) {
+      let totalRank = rank;
+      for (let termIndex = 0; termIndex < otherRanks.length && totalRank > 0; termIndex++) {
+        const termRank = otherRanks[termIndex][entry.index];
+        totalRank = termRank === 0 ? 0 : totalRank + termRank;
+      }
+      if (totalRank > 0) {
+        (entriesByRank[totalRank] ??= []).push(entry);
+      }
+    }
+  }
+  return entriesByRank.filter(Boolean);
+}
+
+/**
+ * Returns a predicate: whether each term can take a different word of an entry's name, so that
+ * «иван иван» finds Иван Иванов and not every Иван. A department or position serves many terms.
+ */
+function createDistinctWordCheck(matchesByTerm, entryCount) {
+  const terms = matchesByTerm.map(termMatches => ({
+    words: new Set(termMatches.map(match => match.word)),
+    labelRanks: rankEntries(
+      termMatches.filter(match => !match.word),
+      entryCount,
+    ),
+  }));
+  const canAssign = (entry, termIndex, freeWords) => {
+    const term = terms[termIndex];
+    if (!term) {
+      return true;
+    }
+    if (term.labelRanks[entry.index] > 0) {
+      return canAssign(entry, termIndex + 1, freeWords);
+    }
+    return freeWords.some(
+      word =>
+        term.words.has(word) &&
+        canAssign(
+          entry,
+          termIndex + 1,
+          freeWords.filter(freeWord => freeWord !== word),
+        ),
+    );
+  };
+  return entry => canAssign(entry, 0, entry.words);
+}
+
+function takeActiveColleagues(entryGroups, maxCount, isAccepted) {
+  const colleagues = new Set();
+  for (const entries of entryGroups) {
+    for (const entry of entries) {
+      if (colleagues.size >= maxCount) {
+        return [...colleagues];
+      }
+      if (entry.colleague.active && isAccepted(entry)) {
+        colleagues.add(entry.colleague);
+      }
+    }
+  }
+  return [...colleagues];
+}
+
+/**
+ * Returns up to `maxCount` active colleagues, best first, who match every word of `query` by the
+ * start of a name, a diminutive, the department or the position: «саша пет», «бухг анна».
+ */
+export function searchColleagues(query, nameIndex, maxCount) {
+  const matchesByTerm = extractWords(query)
+    .slice(0, MAX_TERM_COUNT)
+    .map(term => matchSearchTerm(term, nameIndex));
+  if (matchesByTerm.length < 2) {
+    const entryGroups = (matchesByTerm[0] ?? []).map(match => match.entries);
+    return takeActiveColleagues(entryGroups, maxCount, () => true);
+  }
+  return takeActiveColleagues(
+    intersectTerms(matchesByTerm, nameIndex.entryCount),
+    maxCount,
+    createDistinctWordCheck(matchesByTerm, nameIndex.entryCount),
+  );
+}

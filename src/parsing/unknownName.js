@@ -1,0 +1,71 @@
+import {countWhile} from './collections';
+import {NAME_PART} from './grammar';
+import {
+  createSpokenWord,
+  filterReadingsByCase,
+  hasReliablePart,
+  isNameLike,
+  isNameTerminator,
+  takeNameTokens,
+} from './spokenWords';
+import {suggestColleagues} from './suggestColleagues';
+
+// A first name and a surname. A patronymic and the rest of a hyphenated name come on top.
+const MAX_MAIN_WORD_COUNT = 2;
+const DATIVE_ENDING = /([еую]|ой|ии)$/;
+
+/** Returns the first word, whatever it is, and the words after it that look like a name. */
+function takePossibleName(spokenWords) {
+  let mainWordCount = 0;
+  const count = countWhile(spokenWords, (word, index) => {
+    if (word.followsHyphen || (index === 0 && !isNameLike(word))) {
+      return true;
+    }
+    mainWordCount += hasReliablePart(word.readings, NAME_PART.middleName) ? 0 : 1;
+    return isNameLike(word) && mainWordCount <= MAX_MAIN_WORD_COUNT;
+  });
+  return spokenWords.slice(0, count);
+}
+
+/** Whether the word at `index` is a name beyond reasonable doubt, so the body can go without it. */
+function isEvidentName(spokenWords, index, nextToken, cases) {
+  const word = spokenWords[index];
+  const readings = filterReadingsByCase(word.readings, cases);
+  if (word.followsHyphen || readings.some(reading => reading.isReliable)) {
+    return true;
+  }
+  // «Ивану Кравцу» and «Анне Кваша, привет», but not «Анне Газпром оплатил».
+  if (word.hasNameCapital) {
+    return index === 0 || DATIVE_ENDING.test(word.text) || isNameTerminator(nextToken);
+  }
+  // «ильгизу сидорову»: a first name outside the dictionary, shown by the surname after it.
+  const nextReadings = filterReadingsByCase(spokenWords[1]?.readings ?? [], cases);
+  return (
+    index === 0 &&
+    !word.isCommonWord &&
+    DATIVE_ENDING.test(word.text) &&
+    nextReadings.some(reading => reading.isReliable)
+  );
+}
+
+/**
+ * Reads a name that matches no colleague from the start of `tokens`. Returns `suggestions` and
+ * `wordCount`, the number of tokens that are certainly the name; doubtful ones stay in the body.
+ */
+export function parseUnknownName(tokens, command, nameIndex) {
+  const spokenWords = takePossibleName(takeNameTokens(tokens).map(createSpokenWord));
+  const [firstWord] = spokenWords;
+  const mayBeName = word =>
+    isNameLike(word) || (!word.isCommonWord && DATIVE_ENDING.test(word.text));
+  const queryWords = spokenWords.filter(word => word.followsHyphen || mayBeName(word));
+  const suggestions = suggestColleagues(queryWords, command.cases, nameIndex);
+
+  const similarWordCount = queryWords[0] === firstWord ? (suggestions[0]?.spokenWordCount ?? 0) : 0;
+  const wordCount = countWhile(
+    spokenWords,
+    (_, index) =>
+      (similarWordCount > 1 && index < similarWordCount) ||
+      isEvidentName(spokenWords, index, tokens[index + 1], command.cases),
+  );
+  return {suggestions, wordCount};
+}
