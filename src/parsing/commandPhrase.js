@@ -6,6 +6,8 @@ import {
   FILLER_WORDS,
   IMPERATIVE_COMPLEMENTS,
   MESSAGE_NOUNS,
+  MODAL_VERBS,
+  NEGATION_WORD,
   POLITE_WORDS,
   RECIPIENT_PREPOSITION,
   SEPARATOR_WORD,
@@ -18,28 +20,43 @@ const CASES_WITHOUT_COMMAND = [CASE.dative, CASE.nominative];
 
 const isPoliteWord = token => POLITE_WORDS.has(token.text);
 const isMessageNoun = token => MESSAGE_NOUNS.has(token.text);
-const isCommandVerb = token => VERBS_BY_TEXT.has(token.text);
+export const isCommandVerb = token => VERBS_BY_TEXT.has(token.text);
 const isCommandWord = token => isCommandVerb(token) || isMessageNoun(token) || isPoliteWord(token);
-const isCommandOrFiller = token => isCommandWord(token) || FILLER_WORDS.has(token.text);
+
+function isFillerWord({text}, nextToken) {
+  return FILLER_WORDS.has(text) || MODAL_VERBS.has(text === NEGATION_WORD ? nextToken?.text : text);
+}
 
 /**
- * Reads the words before the name: «ну, отправь, пожалуйста, сообщение для». Returns their
- * `tokenCount`, whether they include a command (`isSpoken`), its `verb` if any, and the `cases`
- * that the name should be in.
+ * Reads the words before the name: «ну, отправь, пожалуйста, сообщение для». Returns:
+ * - `tokenCount`: how many there are;
+ * - `certainTokenCount`: how many are not message text even if no name follows;
+ * - `isSpoken`: whether they include a command, and its `verb` if it has one;
+ * - `cases`: the cases that the name should be in;
+ * - `prepositionCases`: the cases that a final preposition requires, if there is one.
  */
 export function parseLeadingCommand(tokens) {
-  const phrase = tokens.slice(0, countWhile(tokens, isCommandOrFiller));
+  const phraseLength = countWhile(
+    tokens,
+    (token, index) => isCommandWord(token) || isFillerWord(token, tokens[index + 1]),
+  );
+  const phrase = tokens.slice(0, phraseLength);
   const verb = VERBS_BY_TEXT.get(phrase.filter(isCommandVerb).pop()?.text);
-  const nextText = tokens[phrase.length]?.text;
+  const nextText = tokens[phraseLength]?.text;
   const prepositionCases = CASES_BY_PREPOSITION.get(nextText);
-  const tokenCount = phrase.length + (prepositionCases ? 1 : 0);
-
-  if (verb || phrase.some(isMessageNoun) || nextText === RECIPIENT_PREPOSITION) {
-    const cases = prepositionCases ?? verb?.cases ?? [CASE.dative];
-    return {tokenCount, isSpoken: true, verb, cases};
-  }
+  const isSpoken =
+    Boolean(verb) || phrase.some(isMessageNoun) || nextText === RECIPIENT_PREPOSITION;
   // «У Ивана день рождения» is about Ivan, so no case makes him the recipient.
-  return {tokenCount, isSpoken: false, cases: prepositionCases ? [] : CASES_WITHOUT_COMMAND};
+  const casesWithoutCommand = prepositionCases ? [] : CASES_WITHOUT_COMMAND;
+
+  return {
+    tokenCount: phraseLength + (prepositionCases ? 1 : 0),
+    certainTokenCount: verb ? phrase.map(isCommandWord).lastIndexOf(true) + 1 : 0,
+    isSpoken,
+    verb,
+    cases: isSpoken ? (prepositionCases ?? verb?.cases ?? [CASE.dative]) : casesWithoutCommand,
+    prepositionCases,
+  };
 }
 
 /** Counts the command words that «что» closes: «, пожалуйста, что», « и скажи, что». */
@@ -52,17 +69,18 @@ function countWordsBeforeSeparator(tokens) {
  * Reads a command from `tokens`, the words after the name: «Ивану передай, что…». Returns null
  * where the verb is the message itself: «Ивану, передай ключи», «Ивану напиши мне».
  */
-export function parseTrailingCommand(tokens) {
+export function parseTrailingCommand(tokens, leadingCommand) {
   const phrase = tokens.slice(0, countWhile(tokens, isPoliteWord) + 1);
   const verb = VERBS_BY_TEXT.get(phrase[phrase.length - 1]?.text);
-  if (!verb) {
+  if (!verb || leadingCommand.isSpoken) {
     return null;
   }
   const tokenCount = phrase.length + countWhile(tokens.slice(phrase.length), isPoliteWord);
   const isAddressedToRecipient =
     (tokens[0].followsPunctuation && countWordsBeforeSeparator(tokens) === 0) ||
     (!verb.isQuestion && IMPERATIVE_COMPLEMENTS.has(tokens[tokenCount]?.text));
-  return isAddressedToRecipient ? null : {tokenCount, isSpoken: true, verb, cases: verb.cases};
+  const cases = leadingCommand.prepositionCases ?? verb.cases;
+  return isAddressedToRecipient ? null : {tokenCount, isSpoken: true, verb, cases};
 }
 
 /**

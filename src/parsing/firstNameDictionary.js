@@ -1,6 +1,7 @@
 import {addToGroup, getOrCreate} from './collections';
 import {GENDER, NAME_PART} from './grammar';
 import {findPossibleBaseWords, getFormCases} from './inflection';
+import {hasLetterYo, replaceLetterYo} from './normalizeText';
 import {getConsonantKey} from './stemming';
 import {FEMALE_FIRST_NAMES, MALE_FIRST_NAMES} from './wordLists/firstNames';
 import {splitWords} from './wordLists/splitWords';
@@ -19,8 +20,13 @@ function createDictionaryWords(diminutivesByName, gender) {
       addToGroup(aliasesByText, diminutive, name);
     }
   }
-  const part = NAME_PART.firstName;
-  return [...aliasesByText].map(([text, aliases]) => ({text, part, gender, aliases}));
+  return [...aliasesByText].map(([text, aliases]) => ({
+    text: replaceLetterYo(text),
+    part: NAME_PART.firstName,
+    gender,
+    hasLetterYo: hasLetterYo(text),
+    aliases: aliases.map(replaceLetterYo),
+  }));
 }
 
 const WORDS = [
@@ -75,6 +81,7 @@ export function getFirstNameReadings(spokenText) {
         gender: word.gender,
         cases: getFormCases(word, word.gender, text),
         isReliable: true,
+        hasLetterYo: word.hasLetterYo,
         names: [word.text, ...word.aliases],
       })),
     )

@@ -4,10 +4,12 @@ import {findPossibleBaseWords, getFormCases} from './inflection';
 import {
   createSpokenWord,
   filterReadingsByCase,
+  hasDativeEnding,
   hasReliablePart,
+  hasReliableReading,
   isNameTerminator,
 } from './spokenWords';
-import {QUALIFIER_PREPOSITION} from './wordLists/commandWords';
+import {QUALIFIER_PREPOSITION, SEPARATOR_WORD} from './wordLists/commandWords';
 
 const {firstName, lastName, middleName} = NAME_PART;
 
@@ -39,38 +41,50 @@ function classifyAfterFullName(nextWord, {parts, cases, lastToken}) {
     : NEXT_WORD.body;
 }
 
-function classifyAfterPartialName(nextWord, {parts, cases, lastToken}, nameIndex) {
-  const hasOwnReading = nextWord.readings.some(reading => reading.isReliable);
-  const directoryReadings = hasOwnReading ? [] : getDirectoryReadings(nextWord.text, nameIndex);
+/** With no capitals to go by, weak signs count: «ивану шмидту», «анне шмидт что…», «анне белой». */
+function hasWeakNameSign(nextWord, followingToken, {cases, gender}) {
+  return (
+    filterReadingsByCase(nextWord.readings, cases).length > 0 ||
+    (cases.includes(CASE.dative) && hasDativeEnding(nextWord, gender)) ||
+    (!nextWord.isCommonWord && followingToken?.text === SEPARATOR_WORD)
+  );
+}
+
+function classifyAfterPartialName(nextWord, followingToken, spokenName, nameIndex) {
+  const {parts, cases, lastToken} = spokenName;
+  const directoryReadings = hasReliableReading(nextWord.readings)
+    ? []
+    : getDirectoryReadings(nextWord.text, nameIndex);
   const readings = [...nextWord.readings, ...directoryReadings];
-  const agreeingReadings = filterReadingsByCase(readings, cases);
-  const isKnownName = readings.some(reading => reading.isReliable);
+  const continuingReadings = filterReadingsByCase(readings, cases).filter(
+    ({part}) => part === lastName || !parts.includes(part),
+  );
 
   // «ивану сидорову», «петрову олегу»: another part of the name, in the same case.
-  const isMissingPart = ({part}) => part === lastName || !parts.includes(part);
-  if (agreeingReadings.some(reading => reading.isReliable && isMissingPart(reading))) {
+  if (hasReliableReading(continuingReadings)) {
     return NEXT_WORD.name;
   }
-  // «Анне Кваша» is taken for a surname; «Анне Сидоров опоздает» may be about Сидоров.
-  if (nextWord.hasNameCapital) {
-    return isKnownName && !agreeingReadings.some(isMissingPart)
-      ? NEXT_WORD.uncertain
-      : NEXT_WORD.name;
+  // «Анне Сидоров опоздает» may be about Сидоров, or have a misheard ending.
+  if (hasReliableReading(readings) && (nextWord.hasNameCapital || !lastToken.hasNameCapital)) {
+    return NEXT_WORD.uncertain;
   }
-  // Where the recogniser capitalises names, only a colleague's surname outweighs lower case.
-  const mayBeName = lastToken.hasNameCapital
-    ? filterReadingsByCase(directoryReadings, cases).some(isMissingPart)
-    : isKnownName || agreeingReadings.length > 0;
+  // «Анне Кваша»: any other capitalised word is taken for a surname.
+  if (nextWord.hasNameCapital) {
+    return NEXT_WORD.name;
+  }
+  const mayBeName =
+    continuingReadings.some(reading => directoryReadings.includes(reading)) ||
+    (!lastToken.isCapitalized && hasWeakNameSign(nextWord, followingToken, spokenName));
   return mayBeName || nextWord.text === QUALIFIER_PREPOSITION
     ? NEXT_WORD.uncertain
     : NEXT_WORD.body;
 }
 
 /**
- * Decides whether `nextToken` starts the body or continues `spokenName`. If it continues the name,
- * the user means someone who is not in the directory: «Ивану Сидорову» is not Иван Петров.
+ * Decides whether the next token starts the body or continues `spokenName`. If it continues the
+ * name, the user means someone who is not in the directory: «Ивану Сидорову» is not Иван Петров.
  */
-export function classifyNextWord(nextToken, spokenName, nameIndex) {
+export function classifyNextWord([nextToken, followingToken], spokenName, nameIndex) {
   if (isNameTerminator(nextToken)) {
     return NEXT_WORD.body;
   }
@@ -80,5 +94,5 @@ export function classifyNextWord(nextToken, spokenName, nameIndex) {
   const nextWord = createSpokenWord(nextToken);
   return spokenName.parts.includes(firstName) && spokenName.parts.includes(lastName)
     ? classifyAfterFullName(nextWord, spokenName)
-    : classifyAfterPartialName(nextWord, spokenName, nameIndex);
+    : classifyAfterPartialName(nextWord, followingToken, spokenName, nameIndex);
 }

@@ -11,25 +11,24 @@ import {parseUnknownName} from './unknownName';
 function parseName(tokens, command, nameIndex) {
   const matches = matchName(tokens, command, nameIndex);
   const recipient = resolveRecipient(matches, tokens, command, nameIndex);
+  const {words, cases} = matches[0] ?? {words: [], cases: []};
+  const fitsCommand = cases.length === 0 || hasSharedCase(cases, command.cases);
   if (recipient) {
-    const {words, cases} = matches[0];
-    const fitsCommand = cases.length === 0 || hasSharedCase(cases, command.cases);
     return {...recipient, wordCount: words.length, fitsCommand};
   }
   const {suggestions, wordCount} = parseUnknownName(tokens, command, nameIndex);
   return {
     outcome: PARSE_OUTCOME.notFound,
     matches: suggestions,
-    wordCount: Math.max(wordCount, matches[0]?.words.length ?? 0),
-    fitsCommand: true,
+    wordCount: Math.max(wordCount, fitsCommand ? words.length : 0),
+    fitsCommand,
   };
 }
 
 /** Returns the `name`, the `command` before or after it, and how many `tokens` they take together. */
 function parseAddress(tokens, leadingCommand, nameIndex) {
   const name = parseName(tokens, leadingCommand, nameIndex);
-  const trailingCommand =
-    !leadingCommand.isSpoken && parseTrailingCommand(tokens.slice(name.wordCount));
+  const trailingCommand = parseTrailingCommand(tokens.slice(name.wordCount), leadingCommand);
   if (trailingCommand) {
     // The verb is a command in «Ивана спроси», which is in its case, and the body in «Иван спроси».
     const governedName = parseName(tokens, trailingCommand, nameIndex);
@@ -55,8 +54,9 @@ export function parseTranscript(transcript, nameIndex) {
     leadingCommand.tokenCount +
     tokenCount +
     countCommandRemainder(nameTokens.slice(tokenCount), command);
-  // With neither a command nor a name, what looked like filler words is the message.
-  const skippedTokenCount = command.isSpoken || name.wordCount > 0 ? addressTokenCount : 0;
+  // With no name, what looked like filler words is the message: «скажи я опоздаю».
+  const skippedTokenCount =
+    name.wordCount > 0 ? addressTokenCount : leadingCommand.certainTokenCount;
 
   return {
     outcome: name.outcome,

@@ -1,15 +1,13 @@
+import {isCommandVerb} from './commandPhrase';
 import {CASE, NAME_PART} from './grammar';
-import {MATCH_RANK} from './matchRank';
-import {createSpokenWord, filterReadingsByCase, isNameTerminator} from './spokenWords';
+import {isFirstNameAmong} from './spellingVariant';
+import {createSpokenWord, hasReliableReading, isNameInCases, isNameTerminator} from './spokenWords';
 import {RECIPIENT_CONNECTORS, SEPARATOR_WORD} from './wordLists/commandWords';
 import {FIRST_NAME_HOMOGRAPHS} from './wordLists/commonWords';
 
-function isNameInCases(token, cases) {
-  const {readings, hasNameCapital} = createSpokenWord(token);
-  const reliableReadings = readings.filter(reading => reading.isReliable);
-  return reliableReadings.length > 0
-    ? filterReadingsByCase(reliableReadings, cases).length > 0
-    : hasNameCapital;
+function mayBeRecipient(token, cases) {
+  const word = createSpokenWord(token);
+  return hasReliableReading(word.readings) ? isNameInCases(word, cases) : word.hasNameCapital;
 }
 
 /**
@@ -19,9 +17,9 @@ function isNameInCases(token, cases) {
 export function hasSecondRecipient(nextTokens, cases) {
   let followsConnector = false;
   for (const [index, token] of nextTokens.entries()) {
-    if (RECIPIENT_CONNECTORS.has(token.text)) {
+    if (RECIPIENT_CONNECTORS.has(token.text) || (followsConnector && isCommandVerb(token))) {
       followsConnector = true;
-    } else if (!isNameInCases(token, cases)) {
+    } else if (!mayBeRecipient(token, cases)) {
       return index > 0 && !followsConnector && token.text === SEPARATOR_WORD;
     } else if (followsConnector) {
       return true;
@@ -48,11 +46,18 @@ export function mayBeOrdinarySentence(match, token, nextToken) {
   );
 }
 
-/** Whether a lone diminutive is a form of two: «Лене» is Лена (Елена) or Лёня (Леонид). */
-export function isAmbiguousDiminutive(match, token) {
-  if (match.words.length > 1 || match.rank !== MATCH_RANK.alias) {
+/**
+ * Whether the letter ё, or its absence, makes a one-word name a better fit for another first name:
+ * «Лене» is Елена and «Лёне» is Леонид, but a recogniser may write both as «Лене».
+ */
+export function isSpelledAsOtherName(match, token) {
+  if (match.words.length > 1 || match.words[0].part !== NAME_PART.firstName) {
     return false;
   }
-  const names = createSpokenWord(token).readings.flatMap(reading => reading.names?.[0] ?? []);
-  return new Set(names).size > 1;
+  const readings = createSpokenWord(token).readings.filter(reading => reading.names);
+  const isSpelledAlike = reading => reading.hasLetterYo === token.hasLetterYo;
+  const ownReadings = readings.filter(reading => isFirstNameAmong(match.words[0], reading.names));
+  return (
+    ownReadings.length > 0 && !ownReadings.some(isSpelledAlike) && readings.some(isSpelledAlike)
+  );
 }

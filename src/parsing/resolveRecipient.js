@@ -1,11 +1,12 @@
+import {sortByRank} from './collections';
+import {getEntryGender} from './gender';
 import {intersectCases} from './grammar';
 import {isConfirmedRank} from './matchRank';
 import {createWordMatcher} from './matchWord';
 import {classifyNextWord, NEXT_WORD} from './nameBoundary';
 import {PARSE_OUTCOME} from './parseOutcome';
-import {hasSecondRecipient, isAmbiguousDiminutive, mayBeOrdinarySentence} from './recipientChecks';
+import {hasSecondRecipient, isSpelledAsOtherName, mayBeOrdinarySentence} from './recipientChecks';
 import {createSpokenWord} from './spokenWords';
-import {sortByRank} from './collections';
 
 /** «Скажи Анне Смирнова привет» may be for any Анна, but Анна Смирнова is the likeliest. */
 function rankByNextWord(matches, nextToken, nameIndex) {
@@ -33,7 +34,8 @@ export function resolveRecipient(matches, tokens, command, nameIndex) {
   const agreedCases = intersectCases(bestMatch.cases, command.cases);
   const cases = agreedCases.length > 0 ? agreedCases : [...bestMatch.cases, ...command.cases];
   const parts = bestMatch.words.map(word => word.part);
-  const nextWord = classifyNextWord(nextTokens[0], {parts, cases, lastToken}, nameIndex);
+  const gender = getEntryGender(bestMatch.entry);
+  const nextWord = classifyNextWord(nextTokens, {parts, cases, gender, lastToken}, nameIndex);
   if (nextWord === NEXT_WORD.name) {
     return null;
   }
@@ -51,7 +53,7 @@ export function resolveRecipient(matches, tokens, command, nameIndex) {
     isConfirmedRank(bestMatch.rank) &&
     nextWord === NEXT_WORD.body &&
     !hasSecondRecipient(nextTokens, cases) &&
-    !isAmbiguousDiminutive(bestMatch, lastToken) &&
+    !isSpelledAsOtherName(bestMatch, lastToken) &&
     (command.isSpoken || !mayBeOrdinarySentence(bestMatch, lastToken, nextTokens[0]));
   return {
     outcome: isConfirmed ? PARSE_OUTCOME.matched : PARSE_OUTCOME.unconfirmed,

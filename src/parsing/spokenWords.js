@@ -1,6 +1,6 @@
 import {countWhile} from './collections';
 import {getFirstNameReadings} from './firstNameDictionary';
-import {hasSharedCase} from './grammar';
+import {GENDER, hasSharedCase} from './grammar';
 import {getEndingReadings} from './nameEndings';
 import {getStem} from './stemming';
 import {convertToCyrillic} from './transliteration';
@@ -9,6 +9,20 @@ import {MESSAGE_OPENERS, SURNAME_LIKE_STEMS} from './wordLists/commonWords';
 
 // A double first name, a patronymic and a double surname.
 const MAX_NAME_WORD_COUNT = 5;
+
+const DATIVE_ENDING_BY_GENDER = {
+  [GENDER.male]: /[ую]$/, // Шмидту, Наилю
+  [GENDER.female]: /([^ит]е|ой|ии)$/, // Зарине, Белой; not «совещание» or «позвоните»
+  [GENDER.unknown]: /([еую]|ой|ии)$/,
+};
+
+function getReadings(text, hasNameCapital) {
+  const firstNameReadings = getFirstNameReadings(text);
+  // «роман» (a novel, or Roman) ends like Гофман; only a capital makes it a possible surname.
+  return firstNameReadings.length > 0 && !hasNameCapital
+    ? firstNameReadings
+    : [...firstNameReadings, ...getEndingReadings(text)];
+}
 
 /**
  * Adds to `token` what is known about it without the directory. A reading
@@ -25,7 +39,7 @@ export function createSpokenWord(token) {
     stem,
     isCommonWord,
     hasNameCapital: token.hasNameCapital && !isCommonWord,
-    readings: isCommonWord ? [] : [...getFirstNameReadings(text), ...getEndingReadings(text)],
+    readings: isCommonWord ? [] : getReadings(text, token.hasNameCapital),
   };
 }
 
@@ -44,7 +58,16 @@ export function takeNameTokens(tokens) {
 
 /** Whether the capital, the ending or the dictionary shows that `spokenWord` is a name. */
 export function isNameLike(spokenWord) {
-  return spokenWord.hasNameCapital || spokenWord.readings.some(reading => reading.isReliable);
+  return spokenWord.hasNameCapital || hasReliableReading(spokenWord.readings);
+}
+
+/** The weakest sign of a name: an unlisted word that ends as a name of `gender` does in the dative. */
+export function hasDativeEnding(spokenWord, gender = GENDER.unknown) {
+  return !spokenWord.isCommonWord && DATIVE_ENDING_BY_GENDER[gender].test(spokenWord.text);
+}
+
+export function hasReliableReading(readings) {
+  return readings.some(reading => reading.isReliable);
 }
 
 export function filterReadingsByCase(readings, cases) {
@@ -53,4 +76,8 @@ export function filterReadingsByCase(readings, cases) {
 
 export function hasReliablePart(readings, part) {
   return readings.some(reading => reading.isReliable && reading.part === part);
+}
+
+export function isNameInCases(spokenWord, cases) {
+  return hasReliableReading(filterReadingsByCase(spokenWord.readings, cases));
 }

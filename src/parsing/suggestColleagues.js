@@ -37,18 +37,18 @@ function findClosestWord(entry, {matchEntry, distancesByWord, genders}, usedWord
 
 function scoreEntry(entry, lookups) {
   const usedWords = [];
+  const spokenWords = [];
   let rank = 0;
-  let spokenWordCount = 0;
-  lookups.forEach((lookup, index) => {
+  for (const lookup of lookups) {
     const closest = findClosestWord(entry, lookup, usedWords);
     rank += closest?.cost ?? UNMATCHED_WORD_COST;
     if (closest) {
       usedWords.push(closest.word);
-      spokenWordCount += spokenWordCount === index ? 1 : 0;
+      spokenWords.push(lookup.spokenWord);
     }
-  });
+  }
   rank += usedWords.some(word => word.part === NAME_PART.lastName) ? 0 : NO_SURNAME_COST;
-  return {entry, rank, matchedWordCount: usedWords.length, spokenWordCount};
+  return {entry, rank, spokenWords};
 }
 
 /** Everyone with a similar surname is scored. Of the hundreds who share a first name, a few are. */
@@ -65,7 +65,7 @@ function findActiveEntries({part, entries}) {
 
 /**
  * Returns up to three active colleagues whose names are closest to `spokenWords`, best first, as
- * `{entry, rank, spokenWordCount}`. `spokenWordCount` counts the leading words that resemble the name.
+ * `{entry, rank, spokenWords}`, each with the spoken words that resemble that colleague's name.
  */
 export function suggestColleagues(spokenWords, cases, nameIndex) {
   const lookups = spokenWords.map(spokenWord => ({
@@ -78,10 +78,9 @@ export function suggestColleagues(spokenWords, cases, nameIndex) {
   );
   const entries = new Set([...words].flatMap(findActiveEntries));
   const suggestions = sortByRank([...entries].map(entry => scoreEntry(entry, lookups)));
+  // Beside a colleague who resembles both words, one who shares only a first name is noise.
+  const minWordCount = Math.max(1, suggestions[0]?.spokenWords.length ?? 0);
   return suggestions
     .slice(0, MAX_SUGGESTION_COUNT)
-    .filter(
-      ({matchedWordCount}) =>
-        matchedWordCount > 0 && matchedWordCount === suggestions[0].matchedWordCount,
-    );
+    .filter(suggestion => suggestion.spokenWords.length >= minWordCount);
 }

@@ -1,4 +1,4 @@
-import {normalizeText, WORD_CHARACTERS} from './normalizeText';
+import {hasLetterYo, normalizeText, WORD_CHARACTERS} from './normalizeText';
 
 // The command and the name open the transcript, so the cost does not grow with the body.
 const MAX_TOKEN_COUNT = 20;
@@ -29,6 +29,7 @@ export function tokenizeTranscript(transcript) {
       text: normalizeText(word),
       start,
       end: start + word.length,
+      hasLetterYo: hasLetterYo(word),
       isCapitalized,
       hasNameCapital: isCapitalized && !isFirstToken && !SENTENCE_END.test(gap),
       followsHyphen,

@@ -2,8 +2,9 @@ import {countWhile} from './collections';
 import {NAME_PART} from './grammar';
 import {
   createSpokenWord,
-  filterReadingsByCase,
+  hasDativeEnding,
   hasReliablePart,
+  isNameInCases,
   isNameLike,
   isNameTerminator,
   takeNameTokens,
@@ -12,7 +13,6 @@ import {suggestColleagues} from './suggestColleagues';
 
 // A first name and a surname. A patronymic and the rest of a hyphenated name come on top.
 const MAX_MAIN_WORD_COUNT = 2;
-const DATIVE_ENDING = /([еую]|ой|ии)$/;
 
 /** Returns the first word, whatever it is, and the words after it that look like a name. */
 function takePossibleName(spokenWords) {
@@ -30,21 +30,19 @@ function takePossibleName(spokenWords) {
 /** Whether the word at `index` is a name beyond reasonable doubt, so the body can go without it. */
 function isEvidentName(spokenWords, index, nextToken, cases) {
   const word = spokenWords[index];
-  const readings = filterReadingsByCase(word.readings, cases);
-  if (word.followsHyphen || readings.some(reading => reading.isReliable)) {
+  if (word.followsHyphen || isNameInCases(word, cases)) {
     return true;
   }
   // «Ивану Кравцу» and «Анне Кваша, привет», but not «Анне Газпром оплатил».
   if (word.hasNameCapital) {
-    return index === 0 || DATIVE_ENDING.test(word.text) || isNameTerminator(nextToken);
+    return index === 0 || hasDativeEnding(word) || isNameTerminator(nextToken);
   }
   // «ильгизу сидорову»: a first name outside the dictionary, shown by the surname after it.
-  const nextReadings = filterReadingsByCase(spokenWords[1]?.readings ?? [], cases);
   return (
     index === 0 &&
-    !word.isCommonWord &&
-    DATIVE_ENDING.test(word.text) &&
-    nextReadings.some(reading => reading.isReliable)
+    hasDativeEnding(word) &&
+    spokenWords.length > 1 &&
+    isNameInCases(spokenWords[1], cases)
   );
 }
 
@@ -54,17 +52,17 @@ function isEvidentName(spokenWords, index, nextToken, cases) {
  */
 export function parseUnknownName(tokens, command, nameIndex) {
   const spokenWords = takePossibleName(takeNameTokens(tokens).map(createSpokenWord));
-  const [firstWord] = spokenWords;
-  const mayBeName = word =>
-    isNameLike(word) || (!word.isCommonWord && DATIVE_ENDING.test(word.text));
-  const queryWords = spokenWords.filter(word => word.followsHyphen || mayBeName(word));
+  const queryWords = spokenWords.filter(
+    word => word.followsHyphen || isNameLike(word) || hasDativeEnding(word),
+  );
   const suggestions = suggestColleagues(queryWords, command.cases, nameIndex);
 
-  const similarWordCount = queryWords[0] === firstWord ? (suggestions[0]?.spokenWordCount ?? 0) : 0;
+  // Two words that both resemble one colleague's name are no coincidence.
+  const similarWords = suggestions[0]?.spokenWords ?? [];
   const wordCount = countWhile(
     spokenWords,
-    (_, index) =>
-      (similarWordCount > 1 && index < similarWordCount) ||
+    (word, index) =>
+      (similarWords.length > 1 && similarWords.includes(word)) ||
       isEvidentName(spokenWords, index, tokens[index + 1], command.cases),
   );
   return {suggestions, wordCount};

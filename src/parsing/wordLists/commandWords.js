@@ -68,11 +68,15 @@ export const FILLER_WORDS = new Set(
   splitWords(`
     ну так а и э ээ эээ эм мм ммм эй ой вот ок окей ладно итак значит короче слушай слушайте алло
     сири весточка давай давайте теперь еще также тогда быстро быстренько срочно сейчас просто
-    будь будьте добр добра добры другом ты вы не можешь можете мог могла могли бы можно надо нужно
+    будь будьте добр добра добры другом ты вы бы можно надо нужно
     мне я хочу прошу новое короткое срочное текстовое письмо вопрос коллеге коллегу коллеги
     коллегой господину госпоже
   `),
 );
+
+/** "Not". It cancels a command («не пиши Ивану»), except in «не мог бы ты» (could you). */
+export const NEGATION_WORD = 'не';
+export const MODAL_VERBS = new Set(splitWords('можешь можете мог могла могли'));
 
 /** "That", the conjunction between the name and the body. It also means "what". */
 export const SEPARATOR_WORD = 'что';
@@ -85,9 +89,12 @@ export const IMPERATIVE_COMPLEMENTS = new Set(
   splitWords('мне нам меня нас ему ей им всем как когда если где куда сколько во'),
 );
 
-/** Words that add or correct a recipient: «Ивану и Анне», «Ивану, то есть Петру». */
+/** Words that add, correct or resume a name: «Ивану и Анне», «Ивану, то есть Петру», «Ивану э Сидорову». */
 export const RECIPIENT_CONNECTORS = new Set(
-  splitWords('и или либо а также еще плюс нет не ой стоп то есть вернее точнее лучше'),
+  splitWords(`
+    и или либо а также еще плюс нет не ой стоп то есть вернее точнее лучше
+    э ээ эээ эм мм ммм ну этому этой пожалуйста
+  `),
 );
 
 /** "From", which describes the recipient in «Ивану из бухгалтерии» (to Ivan from accounting). */

@@ -22,6 +22,9 @@ export const EXTRA_DECLENSIONS = [
   {gender: male, endings: ['ш', 'ша', 'шу', 'ша', 'шом']},
   {gender: male, endings: ['ин', 'ина', 'ину', 'ина', 'ином']},
   {gender: male, endings: ['жа', 'жи', 'же', 'жу', 'жей']},
+  // Any man's name in ь or й may decline as a noun: Гусь → Гусю, Вэй → Вэю.
+  {gender: male, endings: ['ь', 'я', 'ю', 'я', 'ем']},
+  {gender: male, endings: ['й', 'я', 'ю', 'я', 'ем']},
   // Surnames that are adjectives with a soft stem: Осадчий → Осадчему, Рыжая → Рыжей.
   {gender: male, endings: ['чий', 'чего', 'чему', 'чего', 'чим']},
   {gender: female, endings: ['чая', 'чей', 'чей', 'чую', 'чей']},
