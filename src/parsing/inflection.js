@@ -38,9 +38,6 @@ function inflectName(text, part, gender) {
  * genitive and the accusative. Inflection is slow, so it runs on first use and is cached on `word`.
  */
 export function getFormCases(word, gender, spokenText) {
-  if (!sharesRoot(word, spokenText)) {
-    return [];
-  }
   word.formsByGender ??= {};
   const forms = (word.formsByGender[gender] ??= inflectName(word.text, word.part, gender));
   return ALL_CASES.filter((_, caseIndex) => forms[caseIndex].includes(spokenText));

@@ -52,8 +52,8 @@ function getStemRank({text, stem}, word) {
 }
 
 /** Returns `{word, rank, cases}` or null. `cases` is empty where only the stems agree. */
-function compareWords(spokenWord, word, gender) {
-  const ownCases = getOwnCases(spokenWord, word, gender);
+function compareWords(spokenWord, word, gender, isBaseWord) {
+  const ownCases = isBaseWord ? getOwnCases(spokenWord, word, gender) : [];
   if (ownCases.length > 0) {
     return {word, rank: word.isAlias ? MATCH_RANK.alias : MATCH_RANK.exact, cases: ownCases};
   }
@@ -66,29 +66,31 @@ function compareWords(spokenWord, word, gender) {
   return rank === null ? null : {word, rank, cases: []};
 }
 
-function findCandidateWords(spokenWord, nameIndex) {
-  const {text, stem, readings} = spokenWord;
-  const aliasWords = findFirstNameWords(
-    nameIndex,
-    readings.flatMap(reading => reading.names ?? []),
-  );
-  const stemWords = isNameLike(spokenWord)
-    ? getWordsByInitial(nameIndex, stem)
-        .filter(word => word.text.startsWith(stem))
-        .concat(getWordsByConsonants(nameIndex, stem))
-        .filter(word => getStemRank(spokenWord, word) !== null)
-    : [];
-  return [...findPossibleBaseWords(text, nameIndex.wordsByKey), ...aliasWords, ...stemWords];
+function findWordsByStem(spokenWord, nameIndex) {
+  const {stem} = spokenWord;
+  return getWordsByInitial(nameIndex, stem)
+    .filter(word => word.text.startsWith(stem))
+    .concat(getWordsByConsonants(nameIndex, stem))
+    .filter(word => getStemRank(spokenWord, word) !== null);
 }
 
 /**
- * Looks `spokenWord` up in `nameIndex`. Returns the `words` that it may match, and
- * `matchEntry(entry, usedWords)`, which gives its best match `{word, rank, cases}` among the
- * words of one colleague that `usedWords` does not list, or null.
+ * Looks `spokenWord` up in `nameIndex`. Returns the `words` that it may match, `hasWord(word)`, and
+ * `matchEntry(entry, usedWords)`, which gives its best match `{word, rank, cases}` among the words
+ * of one colleague that `usedWords` does not list, or null.
  */
 export function createWordMatcher(spokenWord, nameIndex) {
-  // Hundreds of colleagues share one word, so each comparison is made once for each gender.
-  const cacheByWord = new Map(findCandidateWords(spokenWord, nameIndex).map(word => [word, {}]));
+  const baseWords = findPossibleBaseWords(spokenWord.text, nameIndex.wordsByKey);
+  const words = [
+    ...baseWords,
+    ...findFirstNameWords(
+      nameIndex,
+      spokenWord.readings.flatMap(reading => reading.names ?? []),
+    ),
+    ...(isNameLike(spokenWord) ? findWordsByStem(spokenWord, nameIndex) : []),
+  ];
+  // Many colleagues share one word, so each comparison is made once for each gender.
+  const cacheByWord = new Map(words.map(word => [word, {}]));
 
   function matchEntry(entry, usedWords) {
     let bestMatch = null;
@@ -97,7 +99,12 @@ export function createWordMatcher(spokenWord, nameIndex) {
       if (matchesByGender && !usedWords.includes(word)) {
         const gender = getEntryGender(entry);
         if (matchesByGender[gender] === undefined) {
-          matchesByGender[gender] = compareWords(spokenWord, word, gender);
+          matchesByGender[gender] = compareWords(
+            spokenWord,
+            word,
+            gender,
+            baseWords.includes(word),
+          );
         }
         const match = matchesByGender[gender];
         if (match && (!bestMatch || match.rank < bestMatch.rank)) {
@@ -108,5 +115,10 @@ export function createWordMatcher(spokenWord, nameIndex) {
     return bestMatch;
   }
 
-  return {spokenWord, words: [...cacheByWord.keys()], matchEntry};
+  return {
+    spokenWord,
+    words: [...cacheByWord.keys()],
+    hasWord: word => cacheByWord.has(word),
+    matchEntry,
+  };
 }

@@ -17,7 +17,7 @@ function groupWordsByInitial(words) {
   return wordsByInitial;
 }
 
-/** Returns each distinct department and position as `{text, entries}`, with a space before each word. */
+/** Returns each distinct department and position as `{value, text, entries}`; `text` has a space before each word. */
 function createLabels(entries) {
   const entriesByLabel = new Map();
   for (const entry of entries) {
@@ -27,6 +27,7 @@ function createLabels(entries) {
   return [...entriesByLabel]
     .filter(([label]) => label)
     .map(([label, labelEntries]) => ({
+      value: label,
       text: ` ${extractWords(label).join(' ')}`,
       entries: labelEntries,
     }));
@@ -83,4 +84,9 @@ export function getWordsByConsonants(nameIndex, text) {
 export function findFirstNameWords(nameIndex, names) {
   const wordGroups = new Set(names.map(name => getWordsByConsonants(nameIndex, name)));
   return [].concat(...wordGroups).filter(word => isFirstNameAmong(word, names));
+}
+
+/** Returns the total number of entries in `groups`, which are words or labels. */
+export function countEntries(groups) {
+  return groups.reduce((count, group) => count + group.entries.length, 0);
 }

@@ -15,7 +15,7 @@ const PATRONYMIC_ENDING = /([ое]вич|ьич|[ое]вна|ична)$/;
 
 /**
  * One word of a name. Colleagues with the same field value share the object, and with it the
- * lazily cached gender and inflected forms. The name index fills `entries`.
+ * lazily cached stem, gender and inflected forms. The name index fills `entries`.
  */
 function createWord(text, part) {
   return {
@@ -29,6 +29,7 @@ function createWord(text, part) {
     compoundWords: null,
     // A maiden name or a nickname in brackets.
     isAlias: false,
+    stem: null,
     gender: null,
     formsByGender: null,
     spellingVariant: null,

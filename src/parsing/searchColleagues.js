@@ -1,8 +1,9 @@
+import {countEntries} from './nameIndex';
 import {extractWords} from './normalizeText';
 import {matchSearchTerm} from './searchTerms';
 
-// Bounds the cost of a pasted paragraph. No name with its department and position needs more.
-const MAX_TERM_COUNT = 8;
+// Bounds the cost of a pasted paragraph. Six words narrow any directory enough.
+const MAX_TERM_COUNT = 6;
 
 /** Returns the best rank of each entry under one term, by `entry.index`; 0 means no match. */
 function rankEntries(termMatches, entryCount) {
@@ -17,18 +18,21 @@ function rankEntries(termMatches, entryCount) {
 
 /** Returns the entries that match every term, in groups of ascending total rank. */
 function intersectTerms(matchesByTerm, entryCount) {
-  const [firstMatches, ...otherMatches] = matchesByTerm;
+  const [rarestMatches, ...otherMatches] = matchesByTerm
+    .map(termMatches => ({termMatches, size: countEntries(termMatches)}))
+    .sort((term, otherTerm) => term.size - otherTerm.size)
+    .map(term => term.termMatches);
   const otherRanks = otherMatches.map(termMatches => rankEntries(termMatches, entryCount));
   const entriesByRank = [];
-  for (const {entries, rank} of firstMatches) {
-    for (const entry of entries) {
+  for (const {entries, rank} of rarestMatches) {
+    for (let index = 0; index < entries.length; index++) {
       let totalRank = rank;
       for (let termIndex = 0; termIndex < otherRanks.length && totalRank > 0; termIndex++) {
-        const termRank = otherRanks[termIndex][entry.index];
+        const termRank = otherRanks[termIndex][entries[index].index];
         totalRank = termRank === 0 ? 0 : totalRank + termRank;
       }
       if (totalRank > 0) {
-        (entriesByRank[totalRank] ??= []).push(entry);
+        (entriesByRank[totalRank] ??= []).push(entries[index]);
       }
     }
   }
@@ -39,25 +43,21 @@ function intersectTerms(matchesByTerm, entryCount) {
  * Returns a predicate: whether each term can take a different word of an entry's name, so that
  * «иван иван» finds Иван Иванов and not every Иван. A department or position serves many terms.
  */
-function createDistinctWordCheck(matchesByTerm, entryCount) {
-  const terms = matchesByTerm.map(termMatches => ({
-    words: new Set(termMatches.map(match => match.word)),
-    labelRanks: rankEntries(
-      termMatches.filter(match => !match.word),
-      entryCount,
-    ),
-  }));
+function createDistinctWordCheck(matchesByTerm) {
+  const sourcesByTerm = matchesByTerm.map(
+    termMatches => new Set(termMatches.map(match => match.source)),
+  );
   const canAssign = (entry, termIndex, freeWords) => {
-    const term = terms[termIndex];
-    if (!term) {
+    const sources = sourcesByTerm[termIndex];
+    if (!sources) {
       return true;
     }
-    if (term.labelRanks[entry.index] > 0) {
+    if (sources.has(entry.colleague.department) || sources.has(entry.colleague.position)) {
       return canAssign(entry, termIndex + 1, freeWords);
     }
     return freeWords.some(
       word =>
-        term.words.has(word) &&
+        sources.has(word) &&
         canAssign(
           entry,
           termIndex + 1,
@@ -98,6 +98,6 @@ export function searchColleagues(query, nameIndex, maxCount) {
   return takeActiveColleagues(
     intersectTerms(matchesByTerm, nameIndex.entryCount),
     maxCount,
-    createDistinctWordCheck(matchesByTerm, nameIndex.entryCount),
+    createDistinctWordCheck(matchesByTerm),
   );
 }

@@ -35,22 +35,26 @@ function matchNamePrefixes(term, nameIndex) {
         (word.latinText &&
           (word.latinText.startsWith(term) || word.looseSpelling.startsWith(looseText))),
     )
-    .map(word => ({word, entries: word.entries, rank: getRank(word)}));
+    .map(word => ({source: word, entries: word.entries, rank: getRank(word)}));
 }
 
 function matchFirstNames(names, rank, nameIndex) {
-  return findFirstNameWords(nameIndex, names).map(word => ({word, entries: word.entries, rank}));
+  return findFirstNameWords(nameIndex, names).map(word => ({
+    source: word,
+    entries: word.entries,
+    rank,
+  }));
 }
 
 function matchLabels(term, nameIndex) {
   return nameIndex.labels
     .filter(label => label.text.includes(` ${term}`))
-    .map(({entries}) => ({word: null, entries, rank: TERM_RANK.label}));
+    .map(({value, entries}) => ({source: value, entries, rank: TERM_RANK.label}));
 }
 
 /**
  * Returns what one normalised word of a search query matches, best first, as
- * `{word, entries, rank}`. `word` is a word of a name, or null for a department or a position.
+ * `{source, entries, rank}`. `source` is a word of a name, or a department or position string.
  */
 export function matchSearchTerm(term, nameIndex) {
   const prefixAliases =

@@ -36,7 +36,7 @@ export function findSimilarWords({text, stem}, {wordsByKey}) {
 
   function addWords(words, spokenText, maxDistance) {
     for (const word of words) {
-      const wordStem = getStem(word.text);
+      const wordStem = (word.stem ??= getStem(word.text));
       if (Math.abs(wordStem.length - spokenText.length) <= maxDistance) {
         const editDistance = distance(spokenText, wordStem);
         if (editDistance <= (distancesByWord.get(word) ?? maxDistance)) {
