@@ -2,7 +2,7 @@ import {getEntryGender} from './gender';
 import {ALL_CASES, GENDER, NAME_PART} from './grammar';
 import {findPossibleBaseWords, getFormCases} from './inflection';
 import {MATCH_RANK} from './matchRank';
-import {findFirstNameWords, getWordsByConsonants, getWordsByInitial} from './nameIndex';
+import {findFirstNameWords, findWordsByPrefix, getWordsByConsonants} from './nameIndex';
 import {getSpellingVariant, isFirstNameAmong} from './spellingVariant';
 import {isNameLike} from './spokenWords';
 import {getStem} from './stemming';
@@ -68,8 +68,7 @@ function compareWords(spokenWord, word, gender, isBaseWord) {
 
 function findWordsByStem(spokenWord, nameIndex) {
   const {stem} = spokenWord;
-  return getWordsByInitial(nameIndex, stem)
-    .filter(word => word.text.startsWith(stem))
+  return findWordsByPrefix(nameIndex, stem)
     .concat(getWordsByConsonants(nameIndex, stem))
     .filter(word => getStemRank(spokenWord, word) !== null);
 }

@@ -57,7 +57,8 @@ export function createNameIndex(colleagues) {
     return entry;
   });
 
-  // Search results follow this order. Normalised Cyrillic sorts alphabetically by code unit.
+  // Prefix lookups and search results rely on this order.
+  // Normalised Cyrillic sorts alphabetically by code unit.
   words.sort((word, otherWord) =>
     word.text < otherWord.text ? -1 : Number(word.text > otherWord.text),
   );
@@ -73,6 +74,27 @@ export function createNameIndex(colleagues) {
 /** Returns the indexed words that have a spelling with the same first letter as `text`. */
 export function getWordsByInitial(nameIndex, text) {
   return nameIndex.wordsByInitial.get(text[0]) ?? [];
+}
+
+/** Binary search for the first of `sortedWords` whose text is not less than `text`. */
+function findLowerBound(sortedWords, text) {
+  let low = 0;
+  let high = sortedWords.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (sortedWords[middle].text < text) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Returns the indexed words whose Cyrillic text starts with `prefix`. */
+export function findWordsByPrefix(nameIndex, prefix) {
+  const words = getWordsByInitial(nameIndex, prefix);
+  return words.slice(findLowerBound(words, prefix), findLowerBound(words, `${prefix}\uffff`));
 }
 
 /** Returns the indexed words that have the same consonants as `text`. */
