@@ -47,6 +47,13 @@ describe('speech stays on the phone', () => {
   });
 });
 
+test('the hardware format is validated before the microphone tap is installed', () => {
+  const [sourceBeforeTap] = readText('Vestochka/Speech/MicrophoneCapture.swift').split('.installTap(');
+
+  expect(sourceBeforeTap).toContain('let hardwareFormat = engine.inputNode.inputFormat(forBus: 0)');
+  expect(sourceBeforeTap).toContain('guard hardwareFormat.sampleRate > 0');
+});
+
 describe('Siri phrases', () => {
   const provider = parseSwiftFile('Vestochka/QuickStart/VestochkaShortcuts.swift');
   const [phraseArray] = findNodes(provider, 'array_literal');
