@@ -125,6 +125,10 @@ describe.each(['Debug', 'Release'])('%s build settings', configurationName => {
     expect(extensionSettings.CURRENT_PROJECT_VERSION).toBe(appSettings.CURRENT_PROJECT_VERSION);
   });
 
+  test('the app disables script sandboxing, which would fail the bundling phase', () => {
+    expect(appSettings.ENABLE_USER_SCRIPT_SANDBOXING).toBe('NO');
+  });
+
   test('the extension defines WIDGET_EXTENSION', () => {
     expect(extensionSettings.SWIFT_ACTIVE_COMPILATION_CONDITIONS).toContain('WIDGET_EXTENSION');
   });
