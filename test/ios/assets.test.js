@@ -38,7 +38,10 @@ describe('fonts', () => {
   });
 
   test('Info.plist registers the text fonts and the icon font that its pod bundles', () => {
-    const iconFontPaths = listFiles(['../node_modules/@react-native-vector-icons/ionicons/fonts'], ['.ttf']);
+    const iconFontPaths = listFiles(
+      ['../node_modules/@react-native-vector-icons/ionicons/fonts'],
+      ['.ttf'],
+    );
     const fileNames = [...textFontPaths, ...iconFontPaths].map(fontPath => path.basename(fontPath));
 
     expect(UIAppFonts).toEqual(fileNames);
@@ -46,7 +49,9 @@ describe('fonts', () => {
 });
 
 test('the app icon is 1024 pixels square and has no alpha channel', () => {
-  expect(readImageHeaders('AppIcon.appiconset')).toEqual([{width: 1024, height: 1024, alpha: false}]);
+  expect(readImageHeaders('AppIcon.appiconset')).toEqual([
+    {width: 1024, height: 1024, alpha: false},
+  ]);
 });
 
 describe('launch screen', () => {

@@ -30,12 +30,14 @@ function getObjcMethods(objcSource) {
 }
 
 function getSwiftMethods(swiftTree) {
-  return swiftTree.findAll({rule: {kind: 'function_declaration', regex: '^@objc\\('}}).map(method => ({
-    selector: method.text().match(/^@objc\((.+?)\)/)[1],
-    parameterTypes: findNodes(method, 'parameter').map(
-      parameter => OBJC_TYPES_BY_SWIFT_TYPE[parameter.children().at(-1).text()],
-    ),
-  }));
+  return swiftTree
+    .findAll({rule: {kind: 'function_declaration', regex: '^@objc\\('}})
+    .map(method => ({
+      selector: method.text().match(/^@objc\((.+?)\)/)[1],
+      parameterTypes: findNodes(method, 'parameter').map(
+        parameter => OBJC_TYPES_BY_SWIFT_TYPE[parameter.children().at(-1).text()],
+      ),
+    }));
 }
 
 // Maps each method name to the number of arguments that JavaScript must pass.
@@ -50,10 +52,12 @@ function getExportedArgumentCounts(objcSource) {
 
 function getPassedArgumentCounts(wrapperTree, moduleName) {
   return Object.fromEntries(
-    wrapperTree.findAll(`${moduleName}.$METHOD($$$ARGUMENTS)`).map(call => [
-      call.getMatch('METHOD').text(),
-      call.getMultipleMatches('ARGUMENTS').filter(node => node.isNamed()).length,
-    ]),
+    wrapperTree
+      .findAll(`${moduleName}.$METHOD($$$ARGUMENTS)`)
+      .map(call => [
+        call.getMatch('METHOD').text(),
+        call.getMultipleMatches('ARGUMENTS').filter(node => node.isNamed()).length,
+      ]),
   );
 }
 
@@ -71,10 +75,12 @@ function getSentEventFields(swiftTree) {
 // Maps each event name to the fields that its listener destructures.
 function getReceivedEventFields(wrapperTree) {
   return Object.fromEntries(
-    wrapperTree.findAll('emitter.addListener($EVENT, $LISTENER)').map(call => [
-      getStringValue(call.getMatch('EVENT')),
-      findNodes(call, 'shorthand_property_identifier_pattern').map(field => field.text()),
-    ]),
+    wrapperTree
+      .findAll('emitter.addListener($EVENT, $LISTENER)')
+      .map(call => [
+        getStringValue(call.getMatch('EVENT')),
+        findNodes(call, 'shorthand_property_identifier_pattern').map(field => field.text()),
+      ]),
   );
 }
 
@@ -84,7 +90,9 @@ function getSupportedEvents(swiftTree) {
 }
 
 function getEnumCases(filePath) {
-  return findNodes(parseSwiftFile(filePath), 'enum_entry').map(entry => entry.text().replace('case ', ''));
+  return findNodes(parseSwiftFile(filePath), 'enum_entry').map(entry =>
+    entry.text().replace('case ', ''),
+  );
 }
 
 describe.each([
@@ -107,7 +115,9 @@ describe.each([
 
   test('is an event emitter of the same name in Objective-C and Swift', () => {
     expect(objcSource).toContain(`RCT_EXTERN_MODULE(${moduleName}, RCTEventEmitter)`);
-    expect(swiftTree.text()).toContain(`@objc(${moduleName})\nfinal class ${moduleName}: RCTEventEmitter`);
+    expect(swiftTree.text()).toContain(
+      `@objc(${moduleName})\nfinal class ${moduleName}: RCTEventEmitter`,
+    );
   });
 
   test('has the same selectors and parameter types in Objective-C and Swift', () => {
@@ -115,7 +125,9 @@ describe.each([
   });
 
   test('exports the methods that JavaScript calls, with the same argument counts', () => {
-    expect(getPassedArgumentCounts(wrapperTree, moduleName)).toEqual(getExportedArgumentCounts(objcSource));
+    expect(getPassedArgumentCounts(wrapperTree, moduleName)).toEqual(
+      getExportedArgumentCounts(objcSource),
+    );
   });
 
   test('sends the events and fields that JavaScript reads', () => {
@@ -134,9 +146,13 @@ describe.each([
 });
 
 test('Swift reports the error codes that JavaScript defines', () => {
-  expect(getEnumCases('Vestochka/Speech/SpeechErrorCode.swift')).toEqual(Object.values(SPEECH_ERROR));
+  expect(getEnumCases('Vestochka/Speech/SpeechErrorCode.swift')).toEqual(
+    Object.values(SPEECH_ERROR),
+  );
 });
 
 test('Swift reports the permission statuses that JavaScript defines', () => {
-  expect(getEnumCases('Vestochka/Speech/SpeechPermissions.swift')).toEqual(Object.values(PERMISSION_STATUS));
+  expect(getEnumCases('Vestochka/Speech/SpeechPermissions.swift')).toEqual(
+    Object.values(PERMISSION_STATUS),
+  );
 });

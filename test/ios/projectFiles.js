@@ -24,7 +24,9 @@ export function readPlist(filePath) {
 export function listFiles(directories, extensions) {
   return directories
     .flatMap(directory =>
-      fs.readdirSync(resolvePath(directory), {recursive: true}).map(name => path.join(directory, name)),
+      fs
+        .readdirSync(resolvePath(directory), {recursive: true})
+        .map(name => path.join(directory, name)),
     )
     .filter(filePath => extensions.includes(path.extname(filePath)))
     .sort();

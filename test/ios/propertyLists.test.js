@@ -24,7 +24,9 @@ describe.each([
 describe('the app', () => {
   test('explains in Russian the permissions that it uses, and no others', () => {
     const russianSentence = expect.stringMatching(/^[А-ЯЁ].+\.$/);
-    const usageEntries = Object.entries(appInfo).filter(([key]) => key.endsWith('UsageDescription'));
+    const usageEntries = Object.entries(appInfo).filter(([key]) =>
+      key.endsWith('UsageDescription'),
+    );
 
     expect(Object.fromEntries(usageEntries)).toEqual({
       NSCameraUsageDescription: russianSentence,

@@ -41,14 +41,17 @@ describe('speech stays on the phone', () => {
   });
 
   test('no source uses an API that writes audio or files', () => {
-    const writerPattern = /AVAudioFile|AVAudioRecorder|AVAssetWriter|FileManager|FileHandle|\.write\(/;
+    const writerPattern =
+      /AVAudioFile|AVAudioRecorder|AVAssetWriter|FileManager|FileHandle|\.write\(/;
 
     expect(findPathsMatching(writerPattern)).toEqual([]);
   });
 });
 
 test('the hardware format is validated before the microphone tap is installed', () => {
-  const [sourceBeforeTap] = readText('Vestochka/Speech/MicrophoneCapture.swift').split('.installTap(');
+  const [sourceBeforeTap] = readText('Vestochka/Speech/MicrophoneCapture.swift').split(
+    '.installTap(',
+  );
 
   expect(sourceBeforeTap).toContain('let hardwareFormat = engine.inputNode.inputFormat(forBus: 0)');
   expect(sourceBeforeTap).toContain('guard hardwareFormat.sampleRate > 0');
