@@ -1,5 +1,18 @@
 const createFastify = require('fastify');
+const {createErrorResponse} = require('./createErrorResponse');
 const {createFakePortal} = require('./createFakePortal');
+
+function sendResponse(reply, {status, body}) {
+  return reply.code(status).header('Cache-Control', 'no-store').send(body);
+}
+
+const API_ROUTE_OPTIONS = {
+  errorHandler: (error, request, reply) =>
+    sendResponse(
+      reply,
+      createErrorResponse(error.statusCode < 500 ? 'invalid_request' : 'portal_unavailable'),
+    ),
+};
 
 /**
  * Serves fake portals over HTTP. Each `/portals/NAME` is an independent portal, created on first
@@ -16,7 +29,7 @@ function createFakePortalServer() {
     return portalsByName.get(portalName);
   }
 
-  server.all('/portals/:portalName/api/*', async (request, reply) => {
+  server.all('/portals/:portalName/api/*', API_ROUTE_OPTIONS, async (request, reply) => {
     const response = await getPortal(request.params.portalName).handleRequest({
       method: request.method,
       path: `/api/${request.params['*']}`,
@@ -27,7 +40,7 @@ function createFakePortalServer() {
       request.socket.destroy();
       return reply.hijack();
     }
-    return reply.code(response.status).header('Cache-Control', 'no-store').send(response.body);
+    return sendResponse(reply, response);
   });
 
   server.get('/portals/:portalName/control', request => {
