@@ -1,0 +1,47 @@
+import {Reason, ServiceError} from '../ServiceError.js';
+import {READ_TIMEOUT_MS} from './timeouts.js';
+
+// Failures that occur before the request is written.
+const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT'];
+
+/**
+ * Resolves to `{status, data}`; `data` is undefined if the response has no JSON body.
+ * Errors name `operation` and never `url`, which can contain a secret.
+ */
+export async function postJson({operation, url, headers, body, timeoutMs = READ_TIMEOUT_MS}) {
+  try {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json', ...headers},
+      body: JSON.stringify(body),
+      // A redirect could take the secret and the message to another host.
+      redirect: 'manual',
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    return {status: response.status, data: await response.json().catch(() => undefined)};
+  } catch (error) {
+    const code = error.cause?.code ?? error.name;
+    const reason = CONNECT_ERROR_CODES.includes(code)
+      ? Reason.PORTAL_UNAVAILABLE
+      : Reason.PORTAL_OUTCOME_UNKNOWN;
+    throw new ServiceError(reason, `${operation} failed with ${code}`);
+  }
+}
+
+/** Returns `data` as parsed by the Zod `schema`. The error leaves out `data`, which can be text. */
+export function parseResult(operation, schema, data) {
+  const result = schema.safeParse(data);
+  if (!result.success) {
+    const path = result.error.issues[0].path.join('.');
+    throw new ServiceError(
+      Reason.PORTAL_OUTCOME_UNKNOWN,
+      `${operation} returned an unexpected result at path "${path}"`,
+    );
+  }
+  return result.data;
+}
+
+/** A redirect or a 4xx status means that the call was not executed; any other status may follow it. */
+export function getReasonForStatus(status) {
+  return status >= 300 && status < 500 ? Reason.PORTAL_UNAVAILABLE : Reason.PORTAL_OUTCOME_UNKNOWN;
+}
