@@ -8,6 +8,7 @@ export const FINAL_RESULT_DELAY_MS = 50;
 function createSession({phrase, hints, onAudioStart, onTranscript, onInputLevel}) {
   const words = phrase.split(' ').filter(Boolean);
   let transcript = '';
+  let hasAudioStarted = false;
   let timeoutId;
   let resolveResult;
 
@@ -30,7 +31,9 @@ function createSession({phrase, hints, onAudioStart, onTranscript, onInputLevel}
     // Partial results lag behind speech, so the final result holds the whole phrase.
     stopRecognition() {
       clearTimeout(timeoutId);
-      transcript = phrase || transcript;
+      if (hasAudioStarted && phrase) {
+        transcript = phrase;
+      }
       timeoutId = setTimeout(() => session.endSession(null), FINAL_RESULT_DELAY_MS);
     },
     cancelRecognition: () => session.endSession(null),
@@ -49,6 +52,7 @@ function createSession({phrase, hints, onAudioStart, onTranscript, onInputLevel}
   }
 
   timeoutId = setTimeout(() => {
+    hasAudioStarted = true;
     scheduleWord(0);
     onAudioStart();
   }, AUDIO_START_DELAY_MS);

@@ -7,6 +7,7 @@ export function createKeyValueStorage() {
   const storage = createAsyncStorage(DATABASE_NAME);
 
   return {
+    getAllKeys: () => storage.getAllKeys(),
     getMany: keys => storage.getMany(keys),
     setMany: entries => storage.setMany(entries),
     removeMany: keys => storage.removeMany(keys),

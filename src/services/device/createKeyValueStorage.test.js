@@ -23,3 +23,10 @@ test('removes only the given keys', async () => {
 
   expect(await storage.getMany(['feed', 'settings'])).toEqual({feed: null, settings: '{}'});
 });
+
+test('lists the stored keys', async () => {
+  const storage = createKeyValueStorage();
+  await storage.setMany({feed: '[]', settings: '{}'});
+
+  expect(await storage.getAllKeys()).toEqual(['feed', 'settings']);
+});

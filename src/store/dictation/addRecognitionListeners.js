@@ -3,6 +3,7 @@ import {selectSuggestedColleagues} from '../directory/selectSuggestedColleagues'
 import {selectIsListening, selectIsMicrophoneOpen} from '../draft/draftSelectors';
 import {
   audioStarted,
+  draftCleared,
   listeningAborted,
   listeningRequested,
   listeningStopped,
@@ -20,7 +21,7 @@ export function addRecognitionListeners(addListener) {
     const session = speechRecognizer.startRecognition({
       hints: selectSuggestedColleagues(getState()).map(formatShortName),
       onAudioStart() {
-        if (session === currentSession) {
+        if (session === currentSession && selectIsListening(getState())) {
           haptics.playFeedback('listening');
           dispatch(audioStarted());
         }
@@ -55,7 +56,17 @@ export function addRecognitionListeners(addListener) {
     },
   });
 
-  addListener({actionCreator: listeningStopped, effect: () => currentSession.stopRecognition()});
+  addListener({
+    actionCreator: listeningStopped,
+    effect(action, {dispatch}) {
+      if (currentSession) {
+        currentSession.stopRecognition();
+      } else {
+        // The permissions are still being checked, so there is no result to wait for.
+        dispatch(draftCleared());
+      }
+    },
+  });
 
   addListener({
     predicate: (action, state) => currentSession !== null && !selectIsMicrophoneOpen(state),

@@ -29,12 +29,8 @@ export const startListening =
   };
 
 export const stopListening = stopReason => (dispatch, getState) => {
-  const status = selectDraftStatus(getState());
-  if (status === DRAFT_STATUS.listening) {
+  if (selectIsListening(getState())) {
     dispatch(listeningStopped(stopReason));
-  } else if (status === DRAFT_STATUS.startingRecognition) {
-    // No audio has been captured, so there is no result to wait for.
-    dispatch(draftCleared());
   }
 };
 
@@ -53,9 +49,9 @@ export const releaseHold = () => (dispatch, getState) => {
   if (!selectIsHolding(getState())) {
     return;
   }
-  const {status, requestedAtMs, transcript} = selectDraft(getState());
+  const {requestedAtMs, transcript} = selectDraft(getState());
   const isTap = Date.now() - requestedAtMs < MIN_HOLD_DURATION_MS && transcript === '';
-  if (isTap || status === DRAFT_STATUS.startingRecognition) {
+  if (isTap) {
     dispatch(listeningAborted(ABORT_REASON.holdTooShort));
   } else {
     dispatch(stopListening(STOP_REASON.user));

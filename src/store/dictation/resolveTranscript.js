@@ -1,4 +1,5 @@
 import {PARSE_OUTCOME} from '../../parsing';
+import {SPEECH_ERROR} from '../../services/speechError';
 import {ABORT_REASON, DRAFT_STATUS, PAUSE_REASON, STOP_REASON} from '../draft/draftConstants';
 import {selectDraft, selectParsedTranscript} from '../draft/draftSelectors';
 import {
@@ -9,6 +10,12 @@ import {
 } from '../draft/draftSlice';
 import {setRecipient} from '../draft/draftThunks';
 import {selectLastMessagedTimes} from '../messages/messageSelectors';
+
+function getAbortReason(stopReason) {
+  return stopReason === STOP_REASON.interrupted
+    ? SPEECH_ERROR.interrupted
+    : ABORT_REASON.nothingHeard;
+}
 
 function getPauseReason({outcome, hasCommand}, stopReason) {
   if (outcome === PARSE_OUTCOME.unconfirmed) {
@@ -42,14 +49,14 @@ function sortCandidates({candidates, candidateRanks}, lastMessagedTimes) {
 export const resolveTranscript =
   ({transcript, errorCode}) =>
   (dispatch, getState) => {
+    const stopReason = errorCode ? STOP_REASON.interrupted : selectDraft(getState()).stopReason;
     if (transcript.trim() === '') {
-      dispatch(listeningAborted(errorCode ?? ABORT_REASON.nothingHeard));
+      dispatch(listeningAborted(errorCode ?? getAbortReason(stopReason)));
       return;
     }
 
     dispatch(transcriptChanged(transcript));
     const parsed = selectParsedTranscript(getState());
-    const stopReason = errorCode ? STOP_REASON.interrupted : selectDraft(getState()).stopReason;
     dispatch(
       transcriptParsed({body: parsed.body, pauseReason: getPauseReason(parsed, stopReason)}),
     );

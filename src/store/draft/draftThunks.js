@@ -95,6 +95,13 @@ export const cancelDraft = () => (dispatch, getState) => {
   }
 };
 
+/** Cancels the draft only while the Countdown screen is the one that shows it. */
+export const cancelCountdown = () => (dispatch, getState) => {
+  if (selectIsAwaitingSend(getState())) {
+    dispatch(cancelDraft());
+  }
+};
+
 /** At launch, brings the stored draft back paused, or cancels it if it has no valid recipient. */
 export const restoreDraft = () => (dispatch, getState) => {
   const storedDrafts = selectAllMessages(getState()).filter(

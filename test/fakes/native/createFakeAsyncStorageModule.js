@@ -4,6 +4,7 @@ export function createFakeAsyncStorageModule() {
 
   return {
     api: {
+      getKeys: async () => [...values.keys()],
       async getValues(databaseName, keys) {
         return keys.map(key => ({key, value: values.get(key) ?? null}));
       },
