@@ -48,3 +48,15 @@ export const COLOR_SCHEMES = {
 };
 
 export const AVATAR_COLORS = ['#2E7D32', '#6D4AD1', '#0F766E', '#B4500F', '#B0306B'];
+
+// Pairs of colour tokens for filled elements: buttons, chips, badges and banners.
+export const TONES = {
+  accent: {foreground: 'textOnAccent', background: 'primary'},
+  destructive: {foreground: 'textOnAccent', background: 'destructive'},
+  neutral: {foreground: 'text', background: 'surfaceRaised'},
+  muted: {foreground: 'textSecondary', background: 'surfaceRaised'},
+  info: {foreground: 'primaryText', background: 'primarySurface'},
+  success: {foreground: 'successText', background: 'successSurface'},
+  warning: {foreground: 'warningText', background: 'warningSurface'},
+  error: {foreground: 'errorText', background: 'errorSurface'},
+};

@@ -17,3 +17,6 @@ export const TEXT_VARIANTS = {
   title: {fontSize: 34, lineHeight: 41, weight: 'bold', maxFontScale: 1.4},
   countdownDigit: {fontSize: 64, lineHeight: 76, weight: 'bold', maxFontScale: 1},
 };
+
+// The limit for text in bars and other areas that do not scroll, as in the system's own bars.
+export const FIXED_AREA_FONT_SCALE = 1.3;

@@ -23,3 +23,8 @@ export function getInitials(name) {
   const outerWords = words.length > 2 ? [words[0], words[words.length - 1]] : words;
   return outerWords.map(word => word[0].toUpperCase()).join('');
 }
+
+/** What VoiceOver reads: «Иван Сергеевич Петров, Отдел продаж, Руководитель». */
+export function describeColleague(colleague) {
+  return joinNonEmpty([formatFullName(colleague), colleague.department, colleague.position], ', ');
+}

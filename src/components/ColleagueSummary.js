@@ -1,0 +1,25 @@
+import {useSelector} from 'react-redux';
+import {selectDisplayName} from '../store/directory/directorySelectors';
+import {formatJob} from '../utils/colleagueNames';
+import AppText from './AppText';
+import Avatar from './Avatar';
+import Row from './Row';
+
+// A colleague's avatar, name, department and position.
+const ColleagueSummary = ({colleague, trailing}) => {
+  const name = useSelector(state => selectDisplayName(state, colleague));
+  const job = formatJob(colleague);
+
+  return (
+    <Row leading={<Avatar id={colleague.id} name={name} />} trailing={trailing}>
+      <AppText weight="semiBold">{name}</AppText>
+      {job ? (
+        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+          {job}
+        </AppText>
+      ) : null}
+    </Row>
+  );
+};
+
+export default ColleagueSummary;

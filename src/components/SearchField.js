@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import TextField from './TextField';
+
+// The input that searches colleagues. Autocorrection is off because it rewrites surnames.
+const SearchField = inputProps => {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      label={t('search.label')}
+      placeholder={t('search.placeholder')}
+      autoCorrect={false}
+      enterKeyHint="search"
+      clearButtonMode="while-editing"
+      {...inputProps}
+    />
+  );
+};
+
+export default SearchField;

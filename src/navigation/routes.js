@@ -1,0 +1,16 @@
+export const ROUTES = {
+  chooseColleague: 'ChooseColleague',
+  countdown: 'Countdown',
+  dictate: 'Dictate',
+  discardEdits: 'DiscardEdits',
+  edit: 'Edit',
+  feed: 'Feed',
+  mainTabs: 'MainTabs',
+  messageDetails: 'MessageDetails',
+  pairing: 'Pairing',
+  quickStartHelp: 'QuickStartHelp',
+  settings: 'Settings',
+  unpair: 'Unpair',
+  unpairedFeed: 'UnpairedFeed',
+  welcome: 'Welcome',
+};
