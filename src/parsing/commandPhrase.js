@@ -23,6 +23,10 @@ const isMessageNoun = token => MESSAGE_NOUNS.has(token.text);
 export const isCommandVerb = token => VERBS_BY_TEXT.has(token.text);
 const isCommandWord = token => isCommandVerb(token) || isMessageNoun(token) || isPoliteWord(token);
 
+export function hasQuestionVerb(tokens) {
+  return tokens.some(token => VERBS_BY_TEXT.get(token.text)?.isQuestion);
+}
+
 function isFillerWord({text}, nextToken) {
   return FILLER_WORDS.has(text) || MODAL_VERBS.has(text === NEGATION_WORD ? nextToken?.text : text);
 }
@@ -32,6 +36,7 @@ function isFillerWord({text}, nextToken) {
  * - `tokenCount`: how many there are;
  * - `certainTokenCount`: how many are not message text even if no name follows;
  * - `isSpoken`: whether they include a command, and its `verb` if it has one;
+ * - `endsWithVerb`: whether no noun or filler word comes between the verb and the name;
  * - `cases`: the cases that the name should be in;
  * - `prepositionCases`: the cases that a final preposition requires, if there is one.
  */
@@ -54,6 +59,10 @@ export function parseLeadingCommand(tokens) {
     certainTokenCount: verb ? phrase.map(isCommandWord).lastIndexOf(true) + 1 : 0,
     isSpoken,
     verb,
+    endsWithVerb: phrase
+      .filter(token => !isPoliteWord(token))
+      .slice(-1)
+      .some(isCommandVerb),
     cases: isSpoken ? (prepositionCases ?? verb?.cases ?? [CASE.dative]) : casesWithoutCommand,
     prepositionCases,
   };

@@ -57,8 +57,9 @@ function getCaseRank(cases, wordCount, command) {
   if (hasSharedCase(cases, command.cases)) {
     return MATCH_RANK.exact;
   }
+  // After a noun, another case is its owner: «отправь сообщение Ивана Петрова» (Ivan's message).
   const isUnmistakable =
-    command.isSpoken &&
+    command.endsWithVerb &&
     wordCount > 1 &&
     cases.some(grammaticalCase => !hasSharedCase(HOMOGRAPH_CASES[grammaticalCase], command.cases));
   return isUnmistakable ? MATCH_RANK.otherCase : MATCH_RANK.sameStem;

@@ -1,3 +1,4 @@
+import {hasQuestionVerb} from './commandPhrase';
 import {SEPARATOR_PARTICLES, SEPARATOR_WORD} from './wordLists/commandWords';
 
 // The minus of «-5» and the eyes of «:)» belong to the body.
@@ -12,7 +13,7 @@ function skipPunctuation(transcript, offset) {
 }
 
 /** Tells the conjunction «что» (that) from «что-то» (something) and the question «что» (what). */
-function startsWithSeparator(text, tokens, command) {
+function startsWithSeparator(text, tokens) {
   const [token, nextToken] = tokens;
   if (token.text !== SEPARATOR_WORD) {
     return false;
@@ -21,9 +22,7 @@ function startsWithSeparator(text, tokens, command) {
     nextToken?.followsHyphen ||
     (SEPARATOR_PARTICLES.has(nextToken?.text) && !tokens[2]?.followsPunctuation);
   const isQuestion =
-    command.verb?.isQuestion ||
-    QUESTION_CLAUSE.test(text) ||
-    SHORT_QUESTION.test(tokens.map(({text: word}) => word).join(' '));
+    QUESTION_CLAUSE.test(text) || SHORT_QUESTION.test(tokens.map(({text: word}) => word).join(' '));
   return !isCompoundWord && !isQuestion;
 }
 
@@ -31,13 +30,14 @@ function startsWithSeparator(text, tokens, command) {
  * Returns `{body, bodyStart}`: `transcript` after its first `skippedTokenCount` tokens, without
  * the punctuation and the one separator «что» that introduce it.
  */
-export function extractBody(transcript, tokens, skippedTokenCount, command) {
+export function extractBody(transcript, tokens, skippedTokenCount) {
   const bodyTokens = tokens.slice(skippedTokenCount);
   let bodyStart = skipPunctuation(transcript, tokens[skippedTokenCount - 1]?.end ?? 0);
   if (
     skippedTokenCount > 0 &&
     bodyTokens[0]?.start === bodyStart &&
-    startsWithSeparator(transcript.slice(bodyStart), bodyTokens, command)
+    !hasQuestionVerb(tokens.slice(0, skippedTokenCount)) &&
+    startsWithSeparator(transcript.slice(bodyStart), bodyTokens)
   ) {
     bodyStart = skipPunctuation(transcript, bodyTokens[0].end);
   }

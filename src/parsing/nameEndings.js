@@ -20,7 +20,7 @@ function groupReadingsByEnding(rows) {
 }
 
 const READINGS_BY_ENDING = groupReadingsByEnding(NAME_SUFFIXES);
-const READINGS_BY_WORD = groupReadingsByEnding([SUFFIXLESS_SURNAMES]);
+const READINGS_BY_WORD = groupReadingsByEnding(SUFFIXLESS_SURNAMES);
 const MAX_ENDING_LENGTH = Math.max(...[...READINGS_BY_ENDING.keys()].map(ending => ending.length));
 
 /**

@@ -7,7 +7,9 @@ import {convertToCyrillic, getLooseSpelling, isLatinWord} from './transliteratio
 const {firstName, lastName, middleName} = NAME_PART;
 
 // Nearly every field is one plain word, which needs no splitting, transliteration or NFC.
-const PLAIN_FIELD = /^[А-Яа-я]+$/;
+const PLAIN_FIELD = /^[А-Яа-я]{2,}$/;
+// Spaces around a hyphen do not count: «Ильина - Орлова» is one surname.
+const SPACE_BETWEEN_WORDS = /[^-\s]\s+[^-\s]/;
 const BRACKETED_TEXT = /[([][^)\]]*[)\]]?/g;
 // Without -ин and -ина, in which first names end too: Мадина, Вениамин.
 const SURNAME_ENDING = /...([ое]ва?|[сц]к(ий|ая)|енко)$/;
@@ -37,7 +39,7 @@ function createWord(text, part) {
 }
 
 function createWords(text, part) {
-  // One letter is an initial: «Иван С.».
+  // One letter is an initial in «Иван С.», but a word of the surname in «О'Коннор».
   const sourceTexts = extractWords(text).filter(
     (word, _, words) => word.length > 1 || (words.length > 1 && !text.includes('.')),
   );
@@ -65,20 +67,24 @@ function reassignParts(words) {
   });
 }
 
+function hasSeveralParts(text, words, part) {
+  const isFirstNameOrPatronymic = word =>
+    isKnownFirstName(word.text) || (part === firstName && PATRONYMIC_ENDING.test(word.text));
+  return (
+    part !== middleName &&
+    words.length > 1 &&
+    SPACE_BETWEEN_WORDS.test(text) &&
+    words.some(isFirstNameOrPatronymic)
+  );
+}
+
 function parseField(fieldValue, part) {
-  if (PLAIN_FIELD.test(fieldValue) && fieldValue.length > 1) {
+  if (PLAIN_FIELD.test(fieldValue)) {
     return [createWord(fieldValue.toLowerCase(), part)];
   }
   const mainText = fieldValue.replace(BRACKETED_TEXT, ' ');
   const words = createWords(mainText, part);
-  const hasSeveralParts =
-    words.length > 1 &&
-    part !== middleName &&
-    /[^-\s]\s+[^-\s]/.test(mainText) &&
-    words.some(
-      ({text}) => isKnownFirstName(text) || (part === firstName && PATRONYMIC_ENDING.test(text)),
-    );
-  if (hasSeveralParts) {
+  if (hasSeveralParts(mainText, words, part)) {
     reassignParts(words);
   }
   for (const word of words) {

@@ -62,7 +62,7 @@ export function parseTranscript(transcript, nameIndex) {
     outcome: name.outcome,
     candidates: name.matches.map(match => match.entry.colleague),
     candidateRanks: name.matches.map(match => match.rank),
-    ...extractBody(transcript, tokens, skippedTokenCount, command),
+    ...extractBody(transcript, tokens, skippedTokenCount),
     nameRange:
       name.wordCount > 0
         ? {start: nameTokens[0].start, end: nameTokens[name.wordCount - 1].end}

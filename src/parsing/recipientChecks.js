@@ -29,35 +29,39 @@ export function hasSecondRecipient(nextTokens, cases) {
 }
 
 /**
- * Whether a one-word name with no command and no comma may just open an ordinary sentence:
+ * Whether a name with no command and no comma may just open an ordinary sentence:
  * «Иван опоздает» (Ivan will be late), «Мороз на улице» (it is freezing outside).
  */
-export function mayBeOrdinarySentence(match, token, nextToken) {
-  if (match.words.length > 1 || isNameTerminator(nextToken)) {
-    return false;
-  }
-  // A surname such as Ткаченко looks the same in every case, so its form is no evidence.
-  const isIndeclinableSurname =
-    match.cases.includes(CASE.dative) &&
-    createSpokenWord(token).readings.some(reading => reading.part === NAME_PART.lastName);
-  return (
-    FIRST_NAME_HOMOGRAPHS.has(token.text) ||
-    (match.cases.includes(CASE.nominative) && !isIndeclinableSurname)
-  );
+function mayOpenSentence({words, cases}, spokenWord) {
+  // Ткаченко and Нелли look the same in every case, so their form is no evidence.
+  const isIndeclinableName =
+    cases.includes(CASE.dative) &&
+    (words[0].part === NAME_PART.firstName || hasReliableReading(spokenWord.readings));
+  return cases.includes(CASE.nominative) && !isIndeclinableName;
 }
 
 /**
- * Whether the letter ё, or its absence, makes a one-word name a better fit for another first name:
+ * Whether the letter ё, or its absence, makes `spokenWord` a better fit for another first name:
  * «Лене» is Елена and «Лёне» is Леонид, but a recogniser may write both as «Лене».
  */
-export function isSpelledAsOtherName(match, token) {
-  if (match.words.length > 1 || match.words[0].part !== NAME_PART.firstName) {
-    return false;
-  }
-  const readings = createSpokenWord(token).readings.filter(reading => reading.names);
-  const isSpelledAlike = reading => reading.hasLetterYo === token.hasLetterYo;
-  const ownReadings = readings.filter(reading => isFirstNameAmong(match.words[0], reading.names));
+function isSpelledAsOtherName({words}, spokenWord) {
+  const readings = spokenWord.readings.filter(reading => reading.names);
+  const ownReadings = readings.filter(reading => isFirstNameAmong(words[0], reading.names));
+  const isSpelledAlike = reading => reading.hasLetterYo === spokenWord.hasLetterYo;
   return (
     ownReadings.length > 0 && !ownReadings.some(isSpelledAlike) && readings.some(isSpelledAlike)
+  );
+}
+
+/** Whether `match` is a single word that may mean something else. */
+export function isDoubtfulSingleWord(match, [token, nextToken], command) {
+  if (match.words.length > 1) {
+    return false;
+  }
+  const spokenWord = createSpokenWord(token);
+  return (
+    (FIRST_NAME_HOMOGRAPHS.has(token.text) && !token.hasNameCapital) ||
+    isSpelledAsOtherName(match, spokenWord) ||
+    (!command.isSpoken && !isNameTerminator(nextToken) && mayOpenSentence(match, spokenWord))
   );
 }

@@ -5,7 +5,7 @@ import {isConfirmedRank} from './matchRank';
 import {createWordMatcher} from './matchWord';
 import {classifyNextWord, NEXT_WORD} from './nameBoundary';
 import {PARSE_OUTCOME} from './parseOutcome';
-import {hasSecondRecipient, isSpelledAsOtherName, mayBeOrdinarySentence} from './recipientChecks';
+import {hasSecondRecipient, isDoubtfulSingleWord} from './recipientChecks';
 import {createSpokenWord} from './spokenWords';
 
 /** «Скажи Анне Смирнова привет» may be for any Анна, but Анна Смирнова is the likeliest. */
@@ -53,8 +53,7 @@ export function resolveRecipient(matches, tokens, command, nameIndex) {
     isConfirmedRank(bestMatch.rank) &&
     nextWord === NEXT_WORD.body &&
     !hasSecondRecipient(nextTokens, cases) &&
-    !isSpelledAsOtherName(bestMatch, lastToken) &&
-    (command.isSpoken || !mayBeOrdinarySentence(bestMatch, lastToken, nextTokens[0]));
+    !isDoubtfulSingleWord(bestMatch, tokens, command);
   return {
     outcome: isConfirmed ? PARSE_OUTCOME.matched : PARSE_OUTCOME.unconfirmed,
     matches: activeMatches,

@@ -10,11 +10,12 @@ import {MESSAGE_OPENERS, SURNAME_LIKE_STEMS} from './wordLists/commonWords';
 // A double first name, a patronymic and a double surname.
 const MAX_NAME_WORD_COUNT = 5;
 
-const DATIVE_ENDING_BY_GENDER = {
-  [GENDER.male]: /[ую]$/, // Шмидту, Наилю
-  [GENDER.female]: /([^ит]е|ой|ии)$/, // Зарине, Белой; not «совещание» or «позвоните»
-  [GENDER.unknown]: /([еую]|ой|ии)$/,
-};
+// Шмидту, Наилю. No woman's name ends so in the dative.
+const MALE_DATIVE_ENDING = /[ую]$/;
+// Зарине, Кузьме, Белой, Алии
+const OTHER_DATIVE_ENDING = /(е|ой|ии)$/;
+// «совещание» (meeting), «новое» (new), «позвоните» (please call)
+const NON_NAME_ENDING = /([иоы]е|[иейь]те)$/;
 
 function getReadings(text, hasNameCapital) {
   const firstNameReadings = getFirstNameReadings(text);
@@ -62,8 +63,13 @@ export function isNameLike(spokenWord) {
 }
 
 /** The weakest sign of a name: an unlisted word that ends as a name of `gender` does in the dative. */
-export function hasDativeEnding(spokenWord, gender = GENDER.unknown) {
-  return !spokenWord.isCommonWord && DATIVE_ENDING_BY_GENDER[gender].test(spokenWord.text);
+export function hasDativeEnding({text, isCommonWord}, gender = GENDER.unknown) {
+  if (isCommonWord || NON_NAME_ENDING.test(text)) {
+    return false;
+  }
+  return (
+    OTHER_DATIVE_ENDING.test(text) || (gender !== GENDER.female && MALE_DATIVE_ENDING.test(text))
+  );
 }
 
 export function hasReliableReading(readings) {

@@ -9,7 +9,7 @@ const {male, female} = GENDER;
 export const EXTRA_DECLENSIONS = [
   // The vowel that Кравец → Кравцу drops stays in other names: Швец → Швецу, Блок → Блоку.
   {gender: male, endings: ['ец', 'еца', 'ецу', 'еца', 'ецом']},
-  {gender: male, endings: ['ец', 'еца', 'ецу', 'еца', 'ецем']},
+
   {gender: male, endings: ['ок', 'ока', 'оку', 'ока', 'оком']},
   // The dropped vowel leaves ь or й: Стрелец → Стрельцу, Заяц → Зайцу, Соловей → Соловью.
   {gender: male, endings: ['лец', 'льца', 'льцу', 'льца', 'льцом']},
@@ -21,6 +21,9 @@ export const EXTRA_DECLENSIONS = [
   {gender: male, endings: ['ч', 'ча', 'чу', 'ча', 'чом']},
   {gender: male, endings: ['ш', 'ша', 'шу', 'ша', 'шом']},
   {gender: male, endings: ['ин', 'ина', 'ину', 'ина', 'ином']},
+  {gender: male, endings: ['ц', 'ца', 'цу', 'ца', 'цем']},
+  {gender: female, endings: ['ца', 'цы', 'це', 'цу', 'цей']},
+  {gender: male, endings: ['ша', 'ши', 'ше', 'шу', 'шей']},
   {gender: male, endings: ['жа', 'жи', 'же', 'жу', 'жей']},
   // Any man's name in ь or й may decline as a noun: Гусь → Гусю, Вэй → Вэю.
   {gender: male, endings: ['ь', 'я', 'ю', 'я', 'ем']},

@@ -54,14 +54,14 @@ export const NAME_SUFFIXES = [
   {
     // Миллер and Олейник, but also «принтер» (printer) and «чайник» (kettle)
     part: lastName,
-    suffixes: splitWords('ер ик ак як ун ан ар ур ц'),
+    suffixes: splitWords('ер ик ак як ун ан ар яр ур ач ах ух ц'),
     endingsByGender: {male: HARD_NOUN, female: INDECLINABLE},
     isReliable: false,
   },
   {
     // Белых, but also «разных» (various)
     part: lastName,
-    suffixes: splitWords('ых их'),
+    suffixes: splitWords('ых их йло'),
     endingsByGender: {male: INDECLINABLE, female: INDECLINABLE},
     isReliable: false,
   },
@@ -91,10 +91,25 @@ export const NAME_SUFFIXES = [
   },
 ];
 
-/** Frequent surnames that have no suffix and are not ordinary words. Model-labelled. */
-export const SUFFIXLESS_SURNAMES = {
-  part: lastName,
-  suffixes: splitWords('ким цой пак тен хан кан ан юн лим чен кац кох'),
-  endingsByGender: {male: HARD_NOUN, female: INDECLINABLE},
-  isReliable: true,
-};
+/** Frequent surnames with no telling suffix; here `suffixes` are whole words. Model-labelled. */
+export const SUFFIXLESS_SURNAMES = [
+  {
+    part: lastName,
+    suffixes: splitWords('ким пак тен хан кан ан юн лим чен кац кох шмидт'),
+    endingsByGender: {male: HARD_NOUN, female: INDECLINABLE},
+    isReliable: true,
+  },
+  {
+    part: lastName,
+    suffixes: splitWords('цой шапиро'),
+    endingsByGender: {male: INDECLINABLE, female: INDECLINABLE},
+    isReliable: true,
+  },
+  {
+    // Also ordinary words: "frost", "beetle", "seagull"
+    part: lastName,
+    suffixes: splitWords('мороз жук чайка коваль король волк лебедь сорока ли'),
+    endingsByGender: {female: INDECLINABLE},
+    isReliable: false,
+  },
+];
