@@ -1,3 +1,4 @@
+import {request} from 'undici';
 import {Reason, ServiceError} from '../ServiceError.js';
 import {READ_TIMEOUT_MS} from './timeouts.js';
 
@@ -6,21 +7,20 @@ const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_
 
 /**
  * Resolves to `{status, data}`; `data` is undefined if the response has no JSON body.
+ * It follows no redirect, which could take the secret and the message to another host.
  * Errors name `operation` and never `url`, which can contain a secret.
  */
 export async function postJson({operation, url, headers, body, timeoutMs = READ_TIMEOUT_MS}) {
   try {
-    const response = await fetch(url, {
+    const response = await request(url, {
       method: 'POST',
-      headers: {'Content-Type': 'application/json', ...headers},
+      headers: {'Content-Type': 'application/json', 'User-Agent': 'vestochka-server', ...headers},
       body: JSON.stringify(body),
-      // A redirect could take the secret and the message to another host.
-      redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    return {status: response.status, data: await response.json().catch(() => undefined)};
+    return {status: response.statusCode, data: await response.body.json().catch(() => undefined)};
   } catch (error) {
-    const code = error.cause?.code ?? error.name;
+    const code = typeof error.code === 'string' ? error.code : error.name;
     const reason = CONNECT_ERROR_CODES.includes(code)
       ? Reason.PORTAL_UNAVAILABLE
       : Reason.PORTAL_OUTCOME_UNKNOWN;

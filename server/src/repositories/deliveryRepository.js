@@ -16,10 +16,11 @@ const DELIVERY_COLUMNS = `
 export function createDeliveryRepository(pool) {
   return {
     async findDelivery({userId, localId}) {
-      const {rows} = await pool.query(
-        `SELECT ${DELIVERY_COLUMNS} FROM deliveries WHERE user_id = $1 AND local_id = $2`,
-        [userId, localId],
-      );
+      const {rows} = await pool.query({
+        name: 'find-delivery',
+        text: `SELECT ${DELIVERY_COLUMNS} FROM deliveries WHERE user_id = $1 AND local_id = $2`,
+        values: [userId, localId],
+      });
       return rows[0];
     },
 
@@ -28,25 +29,27 @@ export function createDeliveryRepository(pool) {
      * receives the row and the others receive undefined.
      */
     async claimAttempt({userId, localId, recipientId}, {chatCursor, previousAttemptCount}) {
-      const {rows} = await pool.query(
-        `INSERT INTO deliveries (user_id, local_id, recipient_id, chat_cursor, status)
+      const {rows} = await pool.query({
+        name: 'claim-attempt',
+        text: `INSERT INTO deliveries (user_id, local_id, recipient_id, chat_cursor, status)
          VALUES ($1, $2, $3, $4, 'sending')
          ON CONFLICT (user_id, local_id) DO UPDATE
          SET status = 'sending', attempt_count = $5 + 1, attempted_at = now(), chat_cursor = $4,
              failure_reason = NULL
          WHERE deliveries.attempt_count = $5 AND deliveries.status <> 'sent'
          RETURNING ${DELIVERY_COLUMNS}`,
-        [userId, localId, recipientId, chatCursor, previousAttemptCount],
-      );
+        values: [userId, localId, recipientId, chatCursor, previousAttemptCount],
+      });
       return rows[0];
     },
 
     async saveOutcome({userId, localId, attemptCount}, {status, portalMessageId, failureReason}) {
-      await pool.query(
-        `UPDATE deliveries SET status = $4, portal_message_id = $5, failure_reason = $6
+      await pool.query({
+        name: 'save-outcome',
+        text: `UPDATE deliveries SET status = $4, portal_message_id = $5, failure_reason = $6
          WHERE user_id = $1 AND local_id = $2 AND attempt_count = $3 AND status = 'sending'`,
-        [userId, localId, attemptCount, status, portalMessageId, failureReason],
-      );
+        values: [userId, localId, attemptCount, status, portalMessageId, failureReason],
+      });
     },
 
     /** Lists the messages of this chat that belong to other deliveries. */

@@ -4,16 +4,17 @@ export function createPairingRepository(pool) {
   return {
     /** Also updates `last_used_at`, at most once a minute. */
     async findAccount(tokenHash) {
-      const {rows} = await pool.query(
-        `WITH updated AS (
+      const {rows} = await pool.query({
+        name: 'find-paired-account',
+        text: `WITH updated AS (
            UPDATE pairings SET last_used_at = now()
            WHERE token_hash = $1 AND last_used_at < now() - interval '1 minute'
          )
          SELECT pairings.id AS "pairingId", ${ACCOUNT_COLUMNS}
          FROM pairings JOIN credentials ON credentials.id = credential_id
          WHERE token_hash = $1`,
-        [tokenHash],
-      );
+        values: [tokenHash],
+      });
       return rows[0];
     },
 
