@@ -14,7 +14,7 @@ const ColleagueSummary = ({colleague, trailing}) => {
     <Row leading={<Avatar id={colleague.id} name={name} />} trailing={trailing}>
       <AppText weight="semiBold">{name}</AppText>
       {job ? (
-        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {job}
         </AppText>
       ) : null}

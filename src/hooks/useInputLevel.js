@@ -3,6 +3,8 @@ import {useReducedMotion, useSharedValue, withTiming} from 'react-native-reanima
 import {useServices} from '../context/ServicesContext';
 
 const SMOOTHING_CONFIG = {duration: 120};
+// Above zero, so that an open microphone looks open in silence too.
+const SILENT_LEVEL = 0.4;
 
 /** The microphone level, 0 to 1, as a shared value, so that it animates without a render. */
 export function useInputLevel(isListening) {
@@ -13,7 +15,10 @@ export function useInputLevel(isListening) {
   useEffect(() => {
     const animateLevel = value => level.set(withTiming(value, SMOOTHING_CONFIG));
     if (isListening && !isMotionReduced) {
-      return speechRecognizer.subscribeToInputLevel(animateLevel);
+      animateLevel(SILENT_LEVEL);
+      return speechRecognizer.subscribeToInputLevel(inputLevel =>
+        animateLevel(SILENT_LEVEL + inputLevel * (1 - SILENT_LEVEL)),
+      );
     }
     animateLevel(0);
   }, [isListening, isMotionReduced, level, speechRecognizer]);

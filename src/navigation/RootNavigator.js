@@ -27,7 +27,11 @@ import {useStoreNavigation} from './useStoreNavigation';
 const Stack = createStackNavigator();
 
 const TIMING_SPEC = {animation: 'timing', config: {duration: TRANSITION_DURATION_MS}};
-const SLIDE_OPTIONS = {headerShown: false, transitionSpec: {open: TIMING_SPEC, close: TIMING_SPEC}};
+const SLIDE_OPTIONS = {
+  headerShown: false,
+  cardStyle: {flex: 1},
+  transitionSpec: {open: TIMING_SPEC, close: TIMING_SPEC},
+};
 const FADE_OPTIONS = {...SLIDE_OPTIONS, animation: 'fade'};
 const SHEET_OPTIONS = {...FADE_OPTIONS, presentation: 'transparentModal', gestureEnabled: false};
 

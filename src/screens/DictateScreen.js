@@ -54,7 +54,7 @@ const DictateScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  panel: {flex: 1, gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md},
+  panel: {flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
 });
 

@@ -5,7 +5,7 @@ import Avatar from '../components/Avatar';
 import Card from '../components/Card';
 import Divider from '../components/Divider';
 import MessageDetailsActions from '../components/feed/MessageDetailsActions';
-import StatusRow from '../components/feed/StatusRow';
+import MessageStatusRow from '../components/MessageStatusRow';
 import Row from '../components/Row';
 import SectionHeading from '../components/SectionHeading';
 import Sheet from '../components/sheet/Sheet';
@@ -38,7 +38,7 @@ const MessageDetailsScreen = ({route}) => {
       </Row>
       <Card>
         <AppText selectable>{body}</AppText>
-        <StatusRow message={message} />
+        <MessageStatusRow message={message} />
         {transcript ? (
           <>
             <Divider />

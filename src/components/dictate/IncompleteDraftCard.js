@@ -52,9 +52,9 @@ const IncompleteDraftCard = ({title, children}) => {
 };
 
 const styles = StyleSheet.create({
-  card: {flexShrink: 1, paddingTop: SPACING.xs},
+  card: {flexShrink: 1, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
   content: {gap: SPACING.sm},
-  closeButton: {alignItems: 'flex-end', justifyContent: 'center'},
+  closeButton: {marginBottom: -SPACING.sm, alignItems: 'flex-end', justifyContent: 'center'},
 });
 
 export default IncompleteDraftCard;

@@ -1,17 +1,18 @@
 import {StyleSheet, View} from 'react-native';
-import {formatPortalError} from '../../i18n/formatPortalError';
 import {FIXED_AREA_FONT_SCALE, SPACING} from '../../theme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
 import MessageButton from '../MessageButton';
 import MessageChips from '../MessageChips';
+import MessageStatusRow from '../MessageStatusRow';
 import Row from '../Row';
+
+const LINE_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: FIXED_AREA_FONT_SCALE};
 
 // The latest message and its status. For a failed one the reason replaces the preview.
 const LatestMessageCard = ({message}) => {
-  const {recipientId, recipientName, body, error, serverMessage} = message;
-  const lineProps = {numberOfLines: 2, maxFontSizeMultiplier: FIXED_AREA_FONT_SCALE};
+  const {recipientId, recipientName, body, error} = message;
   const chips = (
     <View style={styles.chips}>
       <MessageChips message={message} />
@@ -21,13 +22,23 @@ const LatestMessageCard = ({message}) => {
   return (
     <MessageButton message={message}>
       <Card style={styles.card}>
-        <Row leading={<Avatar id={recipientId} name={recipientName} size={36} />} trailing={chips}>
-          <AppText variant="secondary" weight="semiBold" {...lineProps}>
+        <Row
+          leading={<Avatar id={recipientId} name={recipientName} size={36} />}
+          trailing={error ? null : chips}>
+          <AppText
+            variant="secondary"
+            weight="semiBold"
+            {...LINE_PROPS}
+            numberOfLines={error ? 1 : 2}>
             {recipientName}
           </AppText>
-          <AppText variant="caption" color={error ? 'errorText' : 'textSecondary'} {...lineProps}>
-            {error ? formatPortalError(error, serverMessage) : body}
-          </AppText>
+          {error ? (
+            <MessageStatusRow message={message} reasonProps={LINE_PROPS} />
+          ) : (
+            <AppText variant="caption" color="textSecondary" {...LINE_PROPS}>
+              {body}
+            </AppText>
+          )}
         </Row>
       </Card>
     </MessageButton>

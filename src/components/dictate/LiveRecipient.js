@@ -28,7 +28,7 @@ const LiveRecipient = () => {
       {outcome === PARSE_OUTCOME.ambiguous ? (
         <Row leading={<IconBadge icon="people" isRound />}>
           <AppText weight="semiBold">{t('dictate.matchCount', {count: candidates.length})}</AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {t('dictate.matchCountHint')}
           </AppText>
         </Row>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {verticalScale} from 'react-native-size-matters';
+import {moderateVerticalScale} from 'react-native-size-matters';
 import {useSelector} from 'react-redux';
 import {useColors} from '../../hooks/useColors';
 import {useHoldGesture} from '../../hooks/useHoldGesture';
@@ -12,13 +12,13 @@ import {RADIUS, TRANSITION_DURATION_MS} from '../../theme';
 import Icon from '../Icon';
 import LevelRing from './LevelRing';
 
-// 136 on a screen 844 high, 107 on one 667 high.
-const BUTTON_SIZE = Math.round(verticalScale(109.5));
+// 135 on a screen 844 high, and 93 on one 667 high, where the panel above needs the space.
+const BUTTON_SIZE = Math.round(moderateVerticalScale(96, 1.7));
 const PRESSED_SCALE = 0.92;
-const MAX_RING_SCALE = 1.6;
+const MAX_RING_SCALE = 1.56;
 const RINGS = [
   {scaleRange: [1.24, MAX_RING_SCALE], opacity: 0.14},
-  {scaleRange: [1, 1.4], opacity: 0.2},
+  {scaleRange: [1, 1.38], opacity: 0.2},
   {scaleRange: [1, 1.22], opacity: 0.3},
 ];
 

@@ -36,7 +36,7 @@ const RecipientField = ({recipient, onPress}) => {
 };
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: SPACING.sm},
+  card: {marginBottom: SPACING.xs, paddingVertical: SPACING.sm},
 });
 
 export default RecipientField;

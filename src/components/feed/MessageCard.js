@@ -5,9 +5,9 @@ import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
 import MessageButton from '../MessageButton';
+import MessageStatusRow from '../MessageStatusRow';
 import Row from '../Row';
 import FailureActions from './FailureActions';
-import StatusRow from './StatusRow';
 
 // A message in the feed.
 const MessageCard = ({message}) => {
@@ -33,7 +33,7 @@ const MessageCard = ({message}) => {
           <AppText variant="secondary" numberOfLines={2}>
             {body}
           </AppText>
-          <StatusRow message={message} />
+          <MessageStatusRow message={message} />
         </Row>
       </MessageButton>
       {status === MESSAGE_STATUS.failed ? <FailureActions message={message} /> : null}

@@ -96,7 +96,7 @@ const SCENARIOS = {
     await capture('dictate-hold-too-short', 'Удерживайте кнопку');
     for (const [label, option, name, text] of [
       ['Recogniser', 'Works', 'nothing-heard', 'Ничего не слышно'],
-      ['Recogniser', 'No Russian model', 'no-russian', /Нет русского/],
+      ['Recogniser', 'No Russian model', 'no-russian', /русскую диктовку/],
       ['Recogniser', 'Microphone busy', 'microphone-busy', 'Микрофон занят'],
       ['Recogniser', 'Fails', 'recognition-failed', /Не удалось распознать/],
       ['Speech access', 'Ask, then allow', 'permissions-granted', 'Всё готово'],

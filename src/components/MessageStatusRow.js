@@ -1,15 +1,15 @@
 import {StyleSheet, View} from 'react-native';
-import {formatPortalError} from '../../i18n/formatPortalError';
-import {SPACING} from '../../theme';
-import AppText from '../AppText';
-import MessageChips from '../MessageChips';
+import {formatPortalError} from '../i18n/formatPortalError';
+import {SPACING} from '../theme';
+import AppText from './AppText';
+import MessageChips from './MessageChips';
 
 // A message's chips, followed by the reason if it failed.
-const StatusRow = ({message}) => (
+const MessageStatusRow = ({message, reasonProps}) => (
   <View style={styles.row}>
     <MessageChips message={message} />
     {message.error ? (
-      <AppText variant="caption" color="textSecondary" style={styles.reason}>
+      <AppText variant="caption" color="textSecondary" style={styles.reason} {...reasonProps}>
         {formatPortalError(message.error, message.serverMessage)}
       </AppText>
     ) : null}
@@ -28,4 +28,4 @@ const styles = StyleSheet.create({
   reason: {flexShrink: 1},
 });
 
-export default StatusRow;
+export default MessageStatusRow;
