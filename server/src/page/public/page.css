@@ -128,6 +128,7 @@ li {
 
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 
 .card {
@@ -297,6 +298,7 @@ li {
 }
 
 .notice {
+  outline: none;
   display: flex;
   gap: 10px;
   padding: 12px 16px;
