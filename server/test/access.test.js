@@ -106,7 +106,7 @@ describe('a pairing code', () => {
 
 describe('revoke-user', () => {
   const revokeUser = (database, ...commandArguments) =>
-    runScript('revokeUser.js', {DATABASE_URL: database.url}, commandArguments);
+    runScript('revoke-user', {DATABASE_URL: database.url}, commandArguments);
 
   test('unpairs the phones of that user only', async t => {
     const {database, phone, pairPhone} = await startPairedFixture(t);
@@ -141,7 +141,7 @@ describe('revoke-user', () => {
   });
 
   test('prints its usage without an argument', async () => {
-    const {exitCode, output} = await runScript('revokeUser.js', {});
+    const {exitCode, output} = await runScript('revoke-user', {});
 
     assert.equal(exitCode, 1);
     assert.match(output, /^Usage: npm run revoke-user/);

@@ -10,7 +10,7 @@ async function getHealthStatus({url}) {
 
 describe('start', () => {
   test('names every missing setting', async () => {
-    assert.deepEqual(await runScript('main.js', {CONNECTOR: 'bitrix24'}), {
+    assert.deepEqual(await runScript('start', {CONNECTOR: 'bitrix24'}), {
       exitCode: 1,
       output: `Invalid settings:
   DATABASE_URL is not set
@@ -25,7 +25,7 @@ describe('start', () => {
     const {environment, database} = await startFixture(t);
     await database.startOutage();
 
-    const {exitCode, output} = await runScript('main.js', environment);
+    const {exitCode, output} = await runScript('start', environment);
 
     assert.equal(exitCode, 1);
     assert.match(output, /^Cannot migrate the database at DATABASE_URL: /);
@@ -35,7 +35,7 @@ describe('start', () => {
     const {environment} = await startPairedFixture(t);
 
     assert.deepEqual(
-      await runScript('main.js', {
+      await runScript('start', {
         ...environment,
         ENCRYPTION_KEY: 'ab'.repeat(32),
         LOG_LEVEL: 'error',

@@ -11,20 +11,25 @@ const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_
  * Errors name `operation` and never `url`, which can contain a secret.
  */
 export async function postJson({operation, url, headers, body, timeoutMs = READ_TIMEOUT_MS}) {
+  // AbortSignal.timeout would keep every finished request in memory until its timer fires.
+  const abortController = new AbortController();
+  const timer = setTimeout(() => abortController.abort(), timeoutMs);
   try {
     const response = await request(url, {
       method: 'POST',
       headers: {'Content-Type': 'application/json', 'User-Agent': 'vestochka-server', ...headers},
       body: JSON.stringify(body),
-      signal: AbortSignal.timeout(timeoutMs),
+      signal: abortController.signal,
     });
     return {status: response.statusCode, data: await response.body.json().catch(() => undefined)};
   } catch (error) {
-    const code = typeof error.code === 'string' ? error.code : error.name;
+    const code = abortController.signal.aborted ? `a timeout of ${timeoutMs} ms` : error.code;
     const reason = CONNECT_ERROR_CODES.includes(code)
       ? Reason.PORTAL_UNAVAILABLE
       : Reason.PORTAL_OUTCOME_UNKNOWN;
     throw new ServiceError(reason, `${operation} failed with ${code}`);
+  } finally {
+    clearTimeout(timer);
   }
 }
 

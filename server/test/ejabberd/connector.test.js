@@ -141,7 +141,7 @@ describe('a paired phone', () => {
   test('is unpaired by revoke-user with the chat address', async t => {
     const {database, sendMessage} = await startPairedFixture(t);
 
-    await runScript('revokeUser.js', {DATABASE_URL: database.url}, ['Olga@localhost']);
+    await runScript('revoke-user', {DATABASE_URL: database.url}, ['Olga@localhost']);
 
     assert.equal(await sendMessage(), '401 invalid_token');
   });
