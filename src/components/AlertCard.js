@@ -21,7 +21,7 @@ const AlertCard = ({tone = 'error', title, text, children}) => {
       <Row
         isTopAligned
         leading={<Icon name={ICON_BY_TONE[tone]} size={24} color={TONES[tone].foreground} />}>
-        <AppText weight="semiBold">{title}</AppText>
+        <AppText variant="cardTitle">{title}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {text}
         </AppText>

@@ -18,7 +18,7 @@ const ButtonRow = ({buttons, isCompact}) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  button: {flexGrow: 1, minWidth: '47%'},
+  button: {flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.xs},
 });
 
 export default ButtonRow;

@@ -12,7 +12,7 @@ const ColleagueSummary = ({colleague, trailing}) => {
 
   return (
     <Row leading={<Avatar id={colleague.id} name={name} />} trailing={trailing}>
-      <AppText weight="semiBold">{name}</AppText>
+      <AppText variant="cardTitle">{name}</AppText>
       {job ? (
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {job}

@@ -8,7 +8,7 @@ import Row from './Row';
 const InstructionCard = ({icon, title, steps}) => (
   <Card>
     <Row leading={<IconBadge icon={icon} size={40} />}>
-      <AppText weight="semiBold" role="heading">
+      <AppText variant="cardTitle" role="heading">
         {title}
       </AppText>
     </Row>

@@ -5,11 +5,15 @@ import AppText from './AppText';
 import MessageChips from './MessageChips';
 
 // A message's chips, followed by the reason if it failed.
-const MessageStatusRow = ({message, reasonProps}) => (
+const MessageStatusRow = ({message, reasonLineCount}) => (
   <View style={styles.row}>
     <MessageChips message={message} />
     {message.error ? (
-      <AppText variant="caption" color="textSecondary" style={styles.reason} {...reasonProps}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={styles.reason}
+        numberOfLines={reasonLineCount}>
         {formatPortalError(message.error, message.serverMessage)}
       </AppText>
     ) : null}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {FIXED_AREA_FONT_SCALE} from '../theme';
 import TextField from './TextField';
 
 // The input that searches colleagues. Autocorrection is off because it rewrites surnames.
@@ -8,6 +9,7 @@ const SearchField = inputProps => {
     <TextField
       label={t('search.label')}
       placeholder={t('search.placeholder')}
+      maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
       autoCorrect={false}
       enterKeyHint="search"
       clearButtonMode="while-editing"

@@ -32,7 +32,8 @@ const SLIDE_OPTIONS = {
   cardStyle: {flex: 1},
   transitionSpec: {open: TIMING_SPEC, close: TIMING_SPEC},
 };
-const FADE_OPTIONS = {...SLIDE_OPTIONS, animation: 'fade'};
+// The fade preset's own back gesture is vertical.
+const FADE_OPTIONS = {...SLIDE_OPTIONS, animation: 'fade', gestureDirection: 'horizontal'};
 const SHEET_OPTIONS = {...FADE_OPTIONS, presentation: 'transparentModal', gestureEnabled: false};
 
 // The one stack. Its set of screens depends on whether the user can dictate.

@@ -7,6 +7,7 @@ import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import CountdownStatus from '../components/countdown/CountdownStatus';
 import DraftCard from '../components/countdown/DraftCard';
+import FontScaleLimit from '../components/FontScaleLimit';
 import DemoBanner from '../components/layout/DemoBanner';
 import {useBottomPadding} from '../hooks/useBottomPadding';
 import {useMountGuard} from '../hooks/useMountGuard';
@@ -52,8 +53,10 @@ const CountdownScreen = ({navigation}) => {
       onAccessibilityEscape={cancelMessage}>
       <DemoBanner />
       <View style={styles.content}>
-        <DraftCard recipient={draft.recipient} body={draft.body} />
-        <CountdownStatus draft={draft} />
+        <FontScaleLimit>
+          <DraftCard recipient={draft.recipient} body={draft.body} />
+          <CountdownStatus draft={draft} />
+        </FontScaleLimit>
         <Button label={t('countdown.sendNow')} icon="send" tone="accent" onPress={sendMessage} />
         <ButtonRow
           buttons={[

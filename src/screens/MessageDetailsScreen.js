@@ -29,7 +29,7 @@ const MessageDetailsScreen = ({route}) => {
   return (
     <Sheet onDismiss={closeScreen}>
       <Row leading={<Avatar id={recipientId} name={recipientName} />}>
-        <AppText weight="semiBold" role="heading">
+        <AppText variant="cardTitle" role="heading">
           {recipientName}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

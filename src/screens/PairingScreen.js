@@ -14,7 +14,7 @@ import {useCloseScreen} from '../hooks/useCloseScreen';
 import {useColors} from '../hooks/useColors';
 import {PERMISSION_STATUS} from '../services/permissionStatus';
 import {selectIsAppActive} from '../store/app/appSlice';
-import {pairingAttemptReset, selectPairingAttempt} from '../store/pairing/pairingAttemptSlice';
+import {pairingAttemptReset, selectIsPairingInProgress} from '../store/pairing/pairingAttemptSlice';
 import {handleScannedCode} from '../store/pairing/pairingThunks';
 
 // Scans the portal's QR code and shows how pairing goes.
@@ -27,7 +27,7 @@ const PairingScreen = ({navigation}) => {
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const isAppActive = useSelector(selectIsAppActive);
-  const isBusy = useSelector(state => selectPairingAttempt(state).step !== null);
+  const isBusy = useSelector(selectIsPairingInProgress);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
   useEffect(() => navigation.setOptions({gestureEnabled: !isBusy}), [isBusy, navigation]);

@@ -64,7 +64,7 @@ const WelcomeScreen = ({navigation}) => {
           label={t('welcome.demoTitle')}
           value={isDemoMode}
           onChange={value => dispatch(setDemoMode(value))}>
-          <AppText weight="semiBold">{t('welcome.demoTitle')}</AppText>
+          <AppText variant="cardTitle">{t('welcome.demoTitle')}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t('welcome.demoText')}
           </AppText>

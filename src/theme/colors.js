@@ -5,7 +5,7 @@ const SHARED_COLORS = {
   destructive: '#D92D3A',
   textOnAccent: '#FFFFFF',
   cameraBackground: '#16171A',
-  cameraScrim: '#000000A6',
+  scrim: '#000000A6',
 };
 
 export const COLOR_SCHEMES = {

@@ -12,6 +12,7 @@ export const TEXT_VARIANTS = {
   caption: {fontSize: 13, lineHeight: 18, weight: 'regular', maxFontScale: 2},
   secondary: {fontSize: 15, lineHeight: 20, weight: 'regular', maxFontScale: 2},
   body: {fontSize: 17, lineHeight: 23, weight: 'regular', maxFontScale: 2},
+  cardTitle: {fontSize: 17, lineHeight: 23, weight: 'semiBold', maxFontScale: 1.6},
   heading: {fontSize: 22, lineHeight: 28, weight: 'semiBold', maxFontScale: 1.6},
   transcript: {fontSize: 26, lineHeight: 33, weight: 'medium', maxFontScale: 1.4},
   title: {fontSize: 34, lineHeight: 41, weight: 'bold', maxFontScale: 1.4},

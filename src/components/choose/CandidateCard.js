@@ -27,7 +27,7 @@ const CandidateCard = ({candidate: {colleague, lastMessagedAt}, onSelect}) => {
         <Row
           leading={<Avatar id={colleague.id} name={name} />}
           trailing={<Icon name="chevron-forward" color="textSecondary" />}>
-          <AppText weight="semiBold">{name}</AppText>
+          <AppText variant="cardTitle">{name}</AppText>
           <AppText variant="secondary" color={colleague.department ? 'text' : 'textSecondary'}>
             {colleague.department ?? t('choose.departmentMissing')}
           </AppText>

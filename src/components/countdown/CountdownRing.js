@@ -7,11 +7,11 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {moderateVerticalScale} from 'react-native-size-matters';
+import {verticalScale} from 'react-native-size-matters';
 import Svg, {Circle} from 'react-native-svg';
 import {useColors} from '../../hooks/useColors';
 
-const RING_SIZE = Math.round(moderateVerticalScale(148));
+const RING_SIZE = Math.round(verticalScale(136));
 const STROKE_WIDTH = 10;
 const RING_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;

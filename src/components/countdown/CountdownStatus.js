@@ -6,7 +6,7 @@ import {selectIsScreenReaderEnabled} from '../../store/app/appSlice';
 import {DRAFT_STATUS} from '../../store/draft/draftConstants';
 import {startCountdown} from '../../store/draft/draftThunks';
 import {selectCountdownSeconds} from '../../store/settings/settingsSlice';
-import {FIXED_AREA_FONT_SCALE, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 import AppText from '../AppText';
 import Chip from '../Chip';
 import Icon from '../Icon';
@@ -21,11 +21,6 @@ const CountdownStatus = ({draft: {status, remainingSeconds, pauseReason}}) => {
   // With VoiceOver the countdown never runs, so there is nothing to continue.
   const canContinue = !useSelector(selectIsScreenReaderEnabled);
   const continueCountdown = useMountGuard(() => dispatch(startCountdown()));
-  const textProps = {
-    variant: 'secondary',
-    isCentered: true,
-    maxFontSizeMultiplier: FIXED_AREA_FONT_SCALE,
-  };
 
   if (status === DRAFT_STATUS.countdown) {
     return (
@@ -33,7 +28,7 @@ const CountdownStatus = ({draft: {status, remainingSeconds, pauseReason}}) => {
         <CountdownRing isRunning remainingSeconds={remainingSeconds} totalSeconds={totalSeconds}>
           <AppText variant="countdownDigit">{remainingSeconds}</AppText>
         </CountdownRing>
-        <AppText {...textProps} color="textSecondary">
+        <AppText variant="secondary" isCentered color="textSecondary">
           {t('countdown.remaining', {count: remainingSeconds})}
         </AppText>
       </View>
@@ -46,14 +41,21 @@ const CountdownStatus = ({draft: {status, remainingSeconds, pauseReason}}) => {
         <Touchable label={t('countdown.continue')} onPress={continueCountdown}>
           <CountdownRing isRunning={false}>
             <Icon name="play" size={40} color="primaryText" />
-            <AppText {...textProps} weight="semiBold" color="primaryText" allowFontScaling={false}>
+            <AppText
+              variant="secondary"
+              isCentered
+              weight="semiBold"
+              color="primaryText"
+              allowFontScaling={false}>
               {t('countdown.continue')}
             </AppText>
           </CountdownRing>
         </Touchable>
       ) : null}
       <Chip label={t('countdown.paused')} icon="pause" tone="warning" />
-      <AppText {...textProps}>{t(`countdown.pauseReasons.${pauseReason}`)}</AppText>
+      <AppText variant="secondary" isCentered>
+        {t(`countdown.pauseReasons.${pauseReason}`)}
+      </AppText>
     </View>
   );
 };

@@ -6,6 +6,7 @@ import {selectIsDemoMode} from '../../store/settings/settingsSlice';
 import {SPACING} from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
+import FontScaleLimit from '../FontScaleLimit';
 import ExamplePhrase from './ExamplePhrase';
 
 // Shows what to say. A demo with no message yet has room for more examples.
@@ -14,18 +15,20 @@ const ExampleCard = () => {
   const isNewDemo = useSelector(state => selectIsDemoMode(state) && !selectLatestMessage(state));
 
   return (
-    <Card style={styles.card}>
-      <AppText variant="caption" color="textSecondary">
-        {t('dictate.exampleCaption')}
-      </AppText>
-      <ExamplePhrase translationKey="dictate.example" variant="heading" />
-      {isNewDemo ? (
-        <>
-          <ExamplePhrase translationKey="dictate.demoExamples.singleMatch" variant="secondary" />
-          <ExamplePhrase translationKey="dictate.demoExamples.namesakes" variant="secondary" />
-        </>
-      ) : null}
-    </Card>
+    <FontScaleLimit>
+      <Card style={styles.card}>
+        <AppText variant="caption" color="textSecondary">
+          {t('dictate.exampleCaption')}
+        </AppText>
+        <ExamplePhrase translationKey="dictate.example" variant="heading" />
+        {isNewDemo ? (
+          <>
+            <ExamplePhrase translationKey="dictate.demoExamples.singleMatch" variant="secondary" />
+            <ExamplePhrase translationKey="dictate.demoExamples.namesakes" variant="secondary" />
+          </>
+        ) : null}
+      </Card>
+    </FontScaleLimit>
   );
 };
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {startListening} from '../../store/dictation/dictationThunks';
 import {cancelDraft} from '../../store/draft/draftThunks';
@@ -8,6 +8,7 @@ import {SPACING} from '../../theme';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import FontScaleLimit from '../FontScaleLimit';
 import Icon from '../Icon';
 import Row from '../Row';
 import Touchable from '../Touchable';
@@ -36,16 +37,18 @@ const IncompleteDraftCard = ({title, children}) => {
 
   return (
     <Card style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Row
-          leading={<Icon name="help-circle" size={24} color="warningText" />}
-          trailing={closeButton}>
-          <AppText weight="semiBold" role="heading">
-            {title}
-          </AppText>
-        </Row>
-        {children}
-      </ScrollView>
+      <FontScaleLimit>
+        <ScrollView alwaysBounceVertical={false}>
+          <Row
+            leading={<Icon name="help-circle" size={24} color="warningText" />}
+            trailing={closeButton}>
+            <AppText variant="cardTitle" role="heading">
+              {title}
+            </AppText>
+          </Row>
+          <View style={styles.content}>{children}</View>
+        </ScrollView>
+      </FontScaleLimit>
       <ButtonRow buttons={buttons} isCompact />
     </Card>
   );
@@ -54,7 +57,7 @@ const IncompleteDraftCard = ({title, children}) => {
 const styles = StyleSheet.create({
   card: {flexShrink: 1, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
   content: {gap: SPACING.sm},
-  closeButton: {marginBottom: -SPACING.sm, alignItems: 'flex-end', justifyContent: 'center'},
+  closeButton: {alignItems: 'flex-end', justifyContent: 'center'},
 });
 
 export default IncompleteDraftCard;

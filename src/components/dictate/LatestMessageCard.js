@@ -1,14 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {FIXED_AREA_FONT_SCALE, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
+import FontScaleLimit from '../FontScaleLimit';
 import MessageButton from '../MessageButton';
 import MessageChips from '../MessageChips';
 import MessageStatusRow from '../MessageStatusRow';
 import Row from '../Row';
-
-const LINE_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: FIXED_AREA_FONT_SCALE};
 
 // The latest message and its status. For a failed one the reason replaces the preview.
 const LatestMessageCard = ({message}) => {
@@ -21,26 +20,28 @@ const LatestMessageCard = ({message}) => {
 
   return (
     <MessageButton message={message}>
-      <Card style={styles.card}>
-        <Row
-          leading={<Avatar id={recipientId} name={recipientName} size={36} />}
-          trailing={error ? null : chips}>
-          <AppText
-            variant="secondary"
-            weight="semiBold"
-            {...LINE_PROPS}
-            numberOfLines={error ? 1 : 2}>
-            {recipientName}
-          </AppText>
-          {error ? (
-            <MessageStatusRow message={message} reasonProps={LINE_PROPS} />
-          ) : (
-            <AppText variant="caption" color="textSecondary" {...LINE_PROPS}>
-              {body}
+      <FontScaleLimit>
+        <Card style={styles.card}>
+          <Row
+            leading={<Avatar id={recipientId} name={recipientName} size={36} />}
+            trailing={error ? null : chips}>
+            <AppText
+              variant="secondary"
+              weight="semiBold"
+
+              numberOfLines={error ? 1 : 2}>
+              {recipientName}
             </AppText>
-          )}
-        </Row>
-      </Card>
+            {error ? (
+              <MessageStatusRow message={message} reasonLineCount={1} />
+            ) : (
+              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                {body}
+              </AppText>
+            )}
+          </Row>
+        </Card>
+      </FontScaleLimit>
     </MessageButton>
   );
 };

@@ -27,7 +27,9 @@ const LiveRecipient = () => {
       <Divider />
       {outcome === PARSE_OUTCOME.ambiguous ? (
         <Row leading={<IconBadge icon="people" isRound />}>
-          <AppText weight="semiBold">{t('dictate.matchCount', {count: candidates.length})}</AppText>
+          <AppText variant="cardTitle">
+            {t('dictate.matchCount', {count: candidates.length})}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {t('dictate.matchCountHint')}
           </AppText>

@@ -5,6 +5,7 @@ import {DRAFT_STATUS} from '../../store/draft/draftConstants';
 import {selectDraftStatus} from '../../store/draft/draftSelectors';
 import {SPACING} from '../../theme';
 import Card from '../Card';
+import FontScaleLimit from '../FontScaleLimit';
 import LiveRecipient from './LiveRecipient';
 import TranscriptText from './TranscriptText';
 
@@ -19,8 +20,10 @@ const TranscriptCard = () => {
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({animated: false})}>
-        <TranscriptText />
-        <LiveRecipient />
+        <FontScaleLimit>
+          <TranscriptText />
+          <LiveRecipient />
+        </FontScaleLimit>
       </ScrollView>
     </Card>
   );

@@ -5,10 +5,11 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMountGuard} from '../../hooks/useMountGuard';
 import {editsChanged} from '../../store/draft/draftSlice';
 import {saveEdits, sendEdits} from '../../store/draft/editThunks';
-import {FIXED_AREA_FONT_SCALE, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 import {getBodyLength, getValidationError, MAX_BODY_LENGTH} from '../../utils/draftValidation';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
+import FontScaleLimit from '../FontScaleLimit';
 import Row from '../Row';
 import TextField from '../TextField';
 import RecipientField from './RecipientField';
@@ -37,7 +38,7 @@ const EditForm = ({edits, onSearchRecipient}) => {
   );
 
   return (
-    <>
+    <FontScaleLimit>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
@@ -64,15 +65,12 @@ const EditForm = ({edits, onSearchRecipient}) => {
         />
       </ScrollView>
       {errorText ? (
-        <AppText
-          variant="secondary"
-          color="errorText"
-          maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}>
+        <AppText variant="secondary" color="errorText">
           {errorText}
         </AppText>
       ) : null}
       <ButtonRow buttons={buttons} />
-    </>
+    </FontScaleLimit>
   );
 };
 

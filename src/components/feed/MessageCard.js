@@ -23,7 +23,7 @@ const MessageCard = ({message}) => {
       <MessageButton message={message}>
         <Row isTopAligned leading={<Avatar id={recipientId} name={recipientName} size={40} />}>
           <Row trailing={time}>
-            <AppText weight="semiBold">{recipientName}</AppText>
+            <AppText variant="cardTitle">{recipientName}</AppText>
             {recipientDepartment ? (
               <AppText variant="caption" color="textSecondary">
                 {recipientDepartment}

@@ -7,6 +7,7 @@ import {useSelector} from 'react-redux';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import {selectNotice} from '../../store/app/appSlice';
+import {selectDraftStatus} from '../../store/draft/draftSelectors';
 import {TRANSITION_DURATION_MS} from '../../theme';
 import NoticeToast from './NoticeToast';
 
@@ -33,10 +34,13 @@ const NoticeHost = () => {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const duration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
+  const draftStatus = useSelector(selectDraftStatus);
   const notice = useSelector(selectNotice);
   const text = notice ? t(`notices.${notice.name}`, notice.values) : null;
 
   useAnnouncement(text, notice);
+  // A toast must not cover the controls of the draft's next screen.
+  useEffect(() => Toast.hide(), [draftStatus]);
   useEffect(() => {
     const props = TOAST_BY_NOTICE[notice?.name];
     if (props) {

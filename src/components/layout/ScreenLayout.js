@@ -32,7 +32,7 @@ const ScreenLayout = ({title, subtitle, onBack, isBackDisabled, children}) => {
               )
             }
             trailing={onBack ? null : <ConnectionChip />}>
-            <AppText weight="semiBold" role="heading" {...lineProps}>
+            <AppText variant="cardTitle" role="heading" {...lineProps}>
               {title}
             </AppText>
             {subtitle ? (

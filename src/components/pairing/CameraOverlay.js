@@ -16,7 +16,7 @@ const CameraOverlay = ({children}) => {
     <View style={[styles.overlay, {paddingBottom}]}>
       <View style={styles.guide}>
         <ViewfinderFrame />
-        <View style={[styles.instruction, {backgroundColor: colors.cameraScrim}]}>
+        <View style={[styles.instruction, {backgroundColor: colors.scrim}]}>
           <AppText color="textOnAccent" isCentered maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}>
             {t('pairing.instruction')}
           </AppText>

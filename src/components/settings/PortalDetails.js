@@ -10,7 +10,7 @@ import RefreshResult from './RefreshResult';
 const PortalDetails = ({pairing: {userId, userName, portalUrl}}) => (
   <>
     <Row leading={<Avatar id={userId} name={userName} />}>
-      <AppText weight="semiBold">{userName}</AppText>
+      <AppText variant="cardTitle">{userName}</AppText>
       <AppText variant="secondary" color="textSecondary">
         {formatPortalAddress(portalUrl)}
       </AppText>

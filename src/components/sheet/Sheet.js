@@ -1,9 +1,10 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
+import {useColors} from '../../hooks/useColors';
+import {useMountGuard} from '../../hooks/useMountGuard';
 import {SPACING, TRANSITION_DURATION_MS} from '../../theme';
-import SheetBackdrop from './SheetBackdrop';
 import SheetBackground from './SheetBackground';
 import SheetHandle from './SheetHandle';
 
@@ -15,15 +16,22 @@ const ANIMATION_CONFIG = {duration: TRANSITION_DURATION_MS};
 const Sheet = ({isFullHeight, onDismiss, children}) => {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const colors = useColors();
+  const handleBackdropPress = useMountGuard(onDismiss);
 
   return (
     <View style={styles.fullHeight} onAccessibilityEscape={onDismiss}>
+      {/* Outside the sheet, so that it closes the screen whatever state the sheet is in. */}
+      <Pressable
+        accessible={false}
+        onPress={handleBackdropPress}
+        style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
+      />
       <BottomSheet
         accessible={false}
         accessibilityLabel={null}
         accessibilityRole={null}
         animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enableDynamicSizing={!isFullHeight}

@@ -18,7 +18,7 @@ const FeatureList = () => {
     <View style={styles.list}>
       {FEATURES.map(({name, icon}) => (
         <Row key={name} leading={<IconBadge icon={icon} />}>
-          <AppText weight="semiBold">{t(`welcome.features.${name}.title`)}</AppText>
+          <AppText variant="cardTitle">{t(`welcome.features.${name}.title`)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t(`welcome.features.${name}.text`)}
           </AppText>
