@@ -33,6 +33,7 @@ module.exports = [
     files: ['dev/preview/**/*.js', 'test/e2e/**/*.js', 'server/**/public/**/*.js'],
     languageOptions: {globals: globals.browser},
   },
+  {files: ['test/support/**/*.js'], languageOptions: {globals: globals.jest}},
   {files: ['src/**/*.js'], rules: {'no-console': 'error'}},
 
   // Imports point one way: screens → components and hooks → store → parsing.

@@ -2,6 +2,7 @@ import {combineSlices, configureStore, createListenerMiddleware} from '@reduxjs/
 import appSlice from './app/appSlice';
 import {addListeningTimeoutListeners} from './dictation/addListeningTimeoutListeners';
 import {addRecognitionListeners} from './dictation/addRecognitionListeners';
+import {addIndexListener} from './directory/addIndexListener';
 import directorySlice from './directory/directorySlice';
 import {addCountdownListener} from './draft/addCountdownListener';
 import draftSlice from './draft/draftSlice';
@@ -33,6 +34,7 @@ export function createAppStore(services) {
   addRecognitionListeners(addListener);
   addListeningTimeoutListeners(addListener);
   addCountdownListener(addListener);
+  addIndexListener(addListener);
   addPersistenceListener(addListener);
 
   const store = configureStore({

@@ -76,3 +76,11 @@ export function createFakeDeviceServices({storageEntries, keychain} = {}) {
     haptics: {playedFeedback, playFeedback: name => playedFeedback.push(name)},
   };
 }
+
+/** The services of a new process, which shares only a copy of the stored data with `services`. */
+export function createRelaunchedServices({keyValueStorage, tokenStorage}) {
+  return createFakeDeviceServices({
+    storageEntries: {...keyValueStorage.entries},
+    keychain: {...tokenStorage.keychain},
+  });
+}

@@ -9,6 +9,7 @@ import {handleScannedCode} from '../../src/store/pairing/pairingThunks';
 import {createFakeDeviceServices} from '../fakes/createFakeDeviceServices';
 import {FINAL_RESULT_DELAY_MS} from '../fakes/createFakeSpeechRecognizer';
 
+export const PHRASE = 'Скажи Ивану Петрову, что встреча в три';
 export const HOLD_DURATION_MS = 500;
 
 function waitRealTime(durationMs) {
@@ -21,8 +22,7 @@ function waitRealTime(durationMs) {
  */
 export async function createTestStore({advanceTime = waitRealTime, ...serviceOverrides}) {
   const services = {...createFakeDeviceServices(), allowedHttpOrigins: [], ...serviceOverrides};
-  const store = createAppStore(services);
-  const {dispatch, getState} = store;
+  const {dispatch, getState, subscribe} = createAppStore(services);
   dispatch(subscribeToDevice());
   await dispatch(launchApp());
 
@@ -53,6 +53,7 @@ export async function createTestStore({advanceTime = waitRealTime, ...serviceOve
     services,
     dispatch,
     getState,
+    subscribe,
     getDraft: () => selectDraft(getState()),
     getMessages,
     scanCode: qrText => dispatch(handleScannedCode(qrText)),

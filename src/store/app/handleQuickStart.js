@@ -1,16 +1,25 @@
 import {startListening} from '../dictation/dictationThunks';
 import {selectIsMicrophoneOpen} from '../draft/draftSelectors';
 import {cancelDraft} from '../draft/draftThunks';
+import {selectIsPairingInProgress} from '../pairing/pairingAttemptSlice';
 import {selectSender} from '../pairing/sender';
 import {homeRequested, quickStartRefused, selectIsAppActive, selectLaunchStatus} from './appSlice';
+
+// The microphone cannot open in the background, and a pairing in progress keeps its screen.
+// Until then the request stays pending.
+function selectCanTakeRequest(state) {
+  return (
+    selectLaunchStatus(state) === 'ready' &&
+    selectIsAppActive(state) &&
+    !selectIsPairingInProgress(state)
+  );
+}
 
 /** Opens Dictate listening hands-free if the app intent has left a request. */
 export const handleQuickStart =
   () =>
   async (dispatch, getState, {quickStart}) => {
-    // The microphone cannot open in the background, so the request stays pending until then.
-    const isReady = selectLaunchStatus(getState()) === 'ready' && selectIsAppActive(getState());
-    if (!isReady || !(await quickStart.consumePendingRequest())) {
+    if (!selectCanTakeRequest(getState()) || !(await quickStart.consumePendingRequest())) {
       return;
     }
     if (selectIsMicrophoneOpen(getState())) {

@@ -7,7 +7,7 @@ import {selectDirectory} from './directorySlice';
 
 const NO_COLLEAGUES = [];
 
-function selectColleagues(state) {
+export function selectColleagues(state) {
   if (selectIsDemoMode(state)) {
     return DEMO_COLLEAGUES;
   }

@@ -33,7 +33,10 @@ const pairingAttemptSlice = createSlice({
       attempt.wasReactivatedDuringRequest = isActive && attempt.step === 'connecting';
     });
   },
-  selectors: {selectPairingAttempt: attempt => attempt},
+  selectors: {
+    selectPairingAttempt: attempt => attempt,
+    selectIsPairingInProgress: attempt => attempt.step !== null,
+  },
 });
 
 export const {
@@ -43,5 +46,5 @@ export const {
   pairingRequestSucceeded,
   pairingAttemptReset,
 } = pairingAttemptSlice.actions;
-export const {selectPairingAttempt} = pairingAttemptSlice.selectors;
+export const {selectPairingAttempt, selectIsPairingInProgress} = pairingAttemptSlice.selectors;
 export default pairingAttemptSlice;

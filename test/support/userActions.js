@@ -1,0 +1,69 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {State} from 'react-native-gesture-handler';
+
+// Long enough for a screen transition and for the guard against early taps.
+const SETTLE_DURATION_MS = 400;
+const TOUCH_ORIGIN = {pageX: 200, pageY: 600};
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function waitForTransition() {
+  return advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Runs `triggerEvent`, which drives a fake service, and lets the screen settle. */
+export async function applyDeviceEvent(triggerEvent) {
+  await act(async () => {
+    triggerEvent();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  await waitForTransition();
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', {name});
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', {name});
+}
+
+async function pressElement(element) {
+  await fireEvent.press(element);
+  await advanceTime(0);
+  await waitForTransition();
+}
+
+export function pressButton(name) {
+  return pressElement(getButton(name));
+}
+
+export function toggleSwitch(name) {
+  return pressElement(screen.getByRole('switch', {name}));
+}
+
+export function typeText(label, text) {
+  return fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function fireTalkButtonEvent(eventName, {offsetX = 0, offsetY = 0} = {}) {
+  const nativeEvent = {pageX: TOUCH_ORIGIN.pageX + offsetX, pageY: TOUCH_ORIGIN.pageY + offsetY};
+  return fireEvent(getButton('Микрофон'), eventName, {nativeEvent});
+}
+
+/** Drags the Countdown screen `distance` points from its left edge, and lets go. */
+export async function swipeBack({distance}) {
+  const element = getButton('Отменить');
+  const transitions = [
+    {oldState: State.BEGAN, state: State.ACTIVE},
+    {oldState: State.ACTIVE, state: State.END},
+  ];
+  for (const transition of transitions) {
+    const nativeEvent = {...transition, translationX: distance, velocityX: 0};
+    await fireEvent(element, 'handlerStateChange', {nativeEvent});
+  }
+  await waitForTransition();
+  await waitForTransition();
+}
