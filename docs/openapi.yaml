@@ -157,12 +157,14 @@ components:
 
   responses:
     InvalidCode:
-      description: The code is missing, unknown or already used.
+      description: >-
+        The code is missing, unknown or already used (`invalid_code`), or the request body is not
+        JSON (`invalid_request`).
       content:
         application/json:
           schema:
             $ref: '#/components/schemas/Error'
-            properties: {error: {properties: {code: {const: invalid_code}}}}
+            properties: {error: {properties: {code: {enum: [invalid_code, invalid_request]}}}}
     InvalidRequest:
       description: The request body is malformed or too large.
       content:

@@ -43,6 +43,19 @@ describe('concurrent repeats', () => {
     assert.equal(new Set(responses.map(({body}) => JSON.stringify(body))).size, 1);
   });
 
+  test('a repeat that overlaps a failed attempt gets its failure', async t => {
+    const {phone, standIn, getChatTexts} = await startPairedFixture(t);
+    const message = createMessage();
+    standIn.failNextCall('im.message.add', 403, 'ACCESS_ERROR');
+    standIn.interceptNextCall('im.dialog.messages.get', async ({executeCall}) => {
+      await phone.sendMessage(message);
+      return executeCall();
+    });
+
+    assert.equal(getOutcome(await phone.sendMessage(message)), '422 recipient_unavailable');
+    assert.deepEqual(getChatTexts(), []);
+  });
+
   test('50 repeats of an undelivered message send it again once', async t => {
     const fixture = await startPairedFixture(t);
     const message = await sendUndeliveredMessage(fixture);
