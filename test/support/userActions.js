@@ -55,6 +55,7 @@ export function fireTalkButtonEvent(eventName, {offsetX = 0, offsetY = 0} = {}) 
 
 /** Drags the Countdown screen `distance` points from its left edge, and lets go. */
 export async function swipeBack({distance}) {
+  await waitForTransition();
   const element = getButton('Отменить');
   const transitions = [
     {oldState: State.BEGAN, state: State.ACTIVE},

@@ -18,7 +18,7 @@ body {
 
 #device {
   position: relative;
-  overflow: hidden;
+  overflow: clip;
   border-radius: var(--inset-top);
   box-shadow:
     0 0 0 8px #0b0b0c,

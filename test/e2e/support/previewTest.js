@@ -1,6 +1,8 @@
 const {expect, test: baseTest} = require('@playwright/test');
 const {createPreview} = require('./createPreview');
 
+const PHRASE = 'Скажи Ивану Петрову, что встреча в три';
+
 // Chromium itself logs each portal call that fails, which several tests cause on purpose.
 function isFailedPortalCall(message) {
   return (
@@ -29,4 +31,4 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = {expect, test};
+module.exports = {expect, PHRASE, test};
