@@ -6,12 +6,12 @@ import {renderSignInPage} from './sessionRoutes.js';
 const idParametersSchema = z.object({id: z.guid()});
 
 export function registerPhoneRoutes(page, {services: {directory, pairings}}) {
-  async function renderPhonesPage(request, reply, code) {
+  function renderPhonesPage(request, reply, {code, phones}) {
     return reply.view('phones', {
       code,
       csrfToken: reply.generateCsrf(),
       notice: getNotice(request.query.notice),
-      phones: await pairings.listPairings(request.account),
+      phones,
       userName: request.account.userName,
     });
   }
@@ -29,12 +29,16 @@ export function registerPhoneRoutes(page, {services: {directory, pairings}}) {
     directory.prefetchDirectory(request.account);
     const {qrText, ...code} = await pairings.issueCode(request.account);
     const svg = await QRCode.toString(qrText, {type: 'svg'});
-    return renderPhonesPage(request, reply, {...code, svg});
+    const phones = await pairings.listPairings(request.account);
+    return renderPhonesPage(request, reply, {code: {...code, svg}, phones});
   });
 
-  page.get('/paired', {preHandler: requireSession}, (request, reply) =>
-    renderPhonesPage(request, reply, null),
-  );
+  page.get('/paired', {preHandler: requireSession}, async (request, reply) => {
+    const phones = await pairings.listPairings(request.account);
+    return phones.length > 0
+      ? renderPhonesPage(request, reply, {phones})
+      : reply.redirect(`${page.prefix}/`, 303);
+  });
 
   page.get('/codes/:id', async request => {
     const {id} = idParametersSchema.parse(request.params);

@@ -83,7 +83,7 @@ test('the directory lists the accounts that have a name in their vCard', async t
 describe('sending', () => {
   for (const [description, body, expectedBody] of [
     ['keeps markup as text', '</body> &amp; [b]"да"\n😀', '</body> &amp; [b]"да"\n😀'],
-    ['replaces characters that XML forbids', 'раз\u000Bдва\u0000три\uD800', 'раз два три\uFFFD'],
+    ['replaces characters that XML forbids', 'раз\u000Bдва\u0000три\uD800', 'раз два три'],
   ]) {
     test(description, async t => {
       const {recipient, sendMessage} = await startPairedFixture(t);

@@ -3,7 +3,12 @@ import {after, before, test} from 'node:test';
 import {createDeployment} from '../support/createDeployment.js';
 import {decodeQrFromScreenshot, launchChromium} from './browser.js';
 import {CHAT_SETTINGS, collectMessages, registerAccount} from './chatServer.js';
-import {createPortalClient, createTestStore, selectRevocationCode} from './loadApp.js';
+import {
+  createPortalClient,
+  createTestStore,
+  selectRevocationCode,
+  unpairDevice,
+} from './loadApp.js';
 
 // The port is fixed because PUBLIC_URL, which the app reads from the QR code, must contain it.
 const PORT = '15480';
@@ -80,6 +85,19 @@ test('Revoke on the page makes the next send a 401', async t => {
 
   assert.deepEqual(messages, []);
   assert.equal(selectRevocationCode(app.getState()), 'invalidToken');
+});
+
+test('Unpair in the app removes the phone from the page', async t => {
+  const {page, pairApp} = await startFixture(t);
+  const app = await pairApp();
+  const deletePairing = t.mock.method(app.services.portalClient, 'deletePairing');
+
+  await app.dispatch(unpairDevice());
+  // The app does not wait for this call.
+  await deletePairing.mock.calls[0].result;
+  await page.reload();
+
+  assert.equal(await page.getByText('Телефонов пока нет').isVisible(), true);
 });
 
 test("the page shows the pairing time in the browser's zone", async t => {

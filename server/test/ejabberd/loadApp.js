@@ -13,4 +13,5 @@ require('@babel/register')({
 
 export const {createPortalClient} = require('./src/services/portal/createPortalClient');
 export const {selectRevocationCode} = require('./src/store/pairing/pairingSlice');
+export const {unpairDevice} = require('./src/store/pairing/unpairingThunks');
 export const {createTestStore} = require('./test/support/createTestStore');

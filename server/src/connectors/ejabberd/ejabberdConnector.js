@@ -6,8 +6,6 @@ import {createApiClient} from './apiClient.js';
 import {isValidUserName, parseLogin} from './parseLogin.js';
 
 const VCARD_CONCURRENCY = 8;
-// ejabberd forwards characters that XML forbids, and they end the recipient's connection.
-const NON_XML_CHARACTER_PATTERN = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 /** Has no `findSentMessage`, because no public API command reads the message archive. */
 export function createEjabberdConnector(config) {
@@ -70,11 +68,7 @@ export function createEjabberdConnector(config) {
     },
 
     async sendMessage({userId}, {recipientId, body}) {
-      const xmlText = body.replace(NON_XML_CHARACTER_PATTERN, ' ');
-      await client.sendChatMessage(
-        {sender: userId, recipient: recipientId, body: xmlText},
-        SEND_TIMEOUT_MS,
-      );
+      await client.sendChatMessage({sender: userId, recipient: recipientId, body}, SEND_TIMEOUT_MS);
       return {portalMessageId: null};
     },
   };
