@@ -2,12 +2,16 @@ function getWords(text) {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-// True when `text` starts with `earlierText`, allowing for a minority of revised words.
-function restatesText(text, earlierText) {
+// True when most words of `earlierText` are at the same indexes in `text`.
+function revisesText(text, earlierText) {
   const words = getWords(text);
   const earlierWords = getWords(earlierText);
   const equalWordCount = earlierWords.filter((word, index) => word === words[index]).length;
-  return words.length >= earlierWords.length && equalWordCount > earlierWords.length / 2;
+  return equalWordCount > earlierWords.length / 2;
+}
+
+function extendsText(text, earlierText) {
+  return getWords(text).length >= getWords(earlierText).length && revisesText(text, earlierText);
 }
 
 // Joins the results of a recognition task into one transcript. After a pause iOS ends a segment,
@@ -16,11 +20,11 @@ export function createTranscriptAccumulator() {
   let precedingText = '';
   let segmentText = '';
   let hasSegmentEnded = false;
+  // Decided by the first result of a segment: later ones can resemble the earlier words by chance.
+  let isCumulative = false;
 
   function getTranscript() {
-    return restatesText(segmentText, precedingText)
-      ? segmentText
-      : `${precedingText} ${segmentText}`.trim();
+    return isCumulative ? segmentText : `${precedingText} ${segmentText}`.trim();
   }
 
   return {
@@ -34,9 +38,10 @@ export function createTranscriptAccumulator() {
       }
 
       // The final result can also repeat the segment that has just ended.
-      const isRepeatedSegment = isSegmentEnd && restatesText(trimmedText, segmentText);
+      const isRepeatedSegment = isSegmentEnd && revisesText(trimmedText, segmentText);
       if (hasSegmentEnded && !isRepeatedSegment) {
         precedingText = getTranscript();
+        isCumulative = extendsText(trimmedText, precedingText);
       }
       segmentText = trimmedText;
       hasSegmentEnded = isSegmentEnd;

@@ -112,3 +112,23 @@ test('keeps earlier text when a shorter segment starts with the same words', () 
 
   expect(transcript).toBe('Скажи Ивану привет Скажи Ивану');
 });
+
+test('keeps earlier text when a restarted segment grows to resemble it', () => {
+  const transcript = accumulateResults(
+    createSegmentEnd('Передай пожалуйста Анне'),
+    createPartial('Передай'),
+    createSegmentEnd('Передай пожалуйста Ивану документы'),
+    createSegmentEnd('Передай пожалуйста Ивану документы'),
+  );
+
+  expect(transcript).toBe('Передай пожалуйста Анне Передай пожалуйста Ивану документы');
+});
+
+test('does not duplicate text when the final result has fewer words', () => {
+  const transcript = accumulateResults(
+    createSegmentEnd('Скажи Ивану Петрову кабинет сто двадцать пять'),
+    createSegmentEnd('Скажи Ивану Петрову кабинет 125'),
+  );
+
+  expect(transcript).toBe('Скажи Ивану Петрову кабинет 125');
+});
