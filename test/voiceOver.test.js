@@ -45,8 +45,18 @@ test('announces the draft and then the result', async () => {
 
   expect(announcements).toEqual([
     'Иван Сергеевич Петров, Отдел продаж, Руководитель: встреча в три',
+    'Проверьте сообщение и нажмите «Отправить сейчас»',
     'Отправлено: Иван Петров',
   ]);
+});
+
+test('announces that the recipient is unconfirmed', async () => {
+  const {announcements, services} = await renderWithVoiceOver();
+  services.speechRecognizer.phrase = 'Скажи Петровой, что отчёт готов';
+
+  await dictateWithDoubleTaps();
+
+  expect(announcements.at(-1)).toMatch('Проверьте получателя');
 });
 
 test('holds an announcement back until the microphone has closed', async () => {

@@ -5,6 +5,7 @@ import {name as appName} from '../../app.json';
 import App from '../../src/App';
 import {createPortalClient} from '../../src/services/portal/createPortalClient';
 import {createFakeDeviceServices} from '../../test/fakes/createFakeDeviceServices';
+import {suppressClicksAfterDrags} from './suppressClicksAfterDrags';
 
 // The phone's storage lasts as long as the browser tab, so a reload acts as a relaunch.
 const storedData = JSON.parse(sessionStorage.getItem('phone')) ?? {
@@ -30,5 +31,6 @@ const Root = () => (
   </SafeAreaInsetsContext>
 );
 
+suppressClicksAfterDrags();
 AppRegistry.registerComponent(appName, () => Root);
 AppRegistry.runApplication(appName, {rootTag: document.getElementById('root')});

@@ -21,14 +21,18 @@ export function useHoldGesture() {
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderGrant({nativeEvent: {pageX, pageY}}) {
-      originRef.current = {pageX, pageY};
+    onResponderGrant({nativeEvent: {identifier, pageX, pageY}}) {
+      originRef.current = {identifier, pageX, pageY};
       dispatch(toggleListening({isHandsFree: false}));
     },
-    onResponderMove({nativeEvent: {pageX, pageY}}) {
-      if (originRef.current.pageX - pageX > SLIDE_DISTANCE) {
+    onResponderMove({nativeEvent: {touches}}) {
+      const origin = originRef.current;
+      // The responder also receives the moves of other fingers, such as those that grip the phone.
+      const {pageX, pageY} =
+        touches.find(touch => touch.identifier === origin.identifier) ?? origin;
+      if (origin.pageX - pageX > SLIDE_DISTANCE) {
         dispatch(cancelHold());
-      } else if (originRef.current.pageY - pageY > SLIDE_DISTANCE) {
+      } else if (origin.pageY - pageY > SLIDE_DISTANCE) {
         dispatch(lockHold());
       }
     },

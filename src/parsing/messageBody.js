@@ -1,5 +1,6 @@
 import {hasQuestionVerb} from './commandPhrase';
-import {SEPARATOR_PARTICLES, SEPARATOR_WORD} from './wordLists/commandWords';
+import {extractWords} from './normalizeText';
+import {BODY_CONNECTIVES, SEPARATOR_PARTICLES, SEPARATOR_WORD} from './wordLists/commandWords';
 
 // The minus of «-5» and the eyes of «:)» belong to the body.
 const LEADING_PUNCTUATION = /^(?:[\s,.!?…]|[:;](?!-?[()])|[-–—](?!\d))*/;
@@ -42,4 +43,9 @@ export function extractBody(transcript, tokens, skippedTokenCount) {
     bodyStart = skipPunctuation(transcript, bodyTokens[0].end);
   }
   return {body: transcript.slice(bodyStart).trimEnd(), bodyStart};
+}
+
+/** False while `body` has only introductory words, as in «Скажи Ивану, чтобы…». */
+export function hasMessageBegun(body) {
+  return extractWords(body).some(word => !BODY_CONNECTIVES.has(word));
 }

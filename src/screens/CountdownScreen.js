@@ -50,6 +50,7 @@ const CountdownScreen = ({navigation}) => {
   return (
     <View
       style={[styles.screen, {paddingTop, paddingBottom}]}
+      collapsable={false}
       onAccessibilityEscape={cancelMessage}>
       <DemoBanner />
       <View style={styles.content}>

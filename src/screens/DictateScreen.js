@@ -11,8 +11,8 @@ import TalkFooter from '../components/dictate/TalkFooter';
 import TranscriptCard from '../components/dictate/TranscriptCard';
 import DemoBanner from '../components/layout/DemoBanner';
 import ScreenLayout from '../components/layout/ScreenLayout';
-import {stopListening} from '../store/dictation/dictationThunks';
-import {DRAFT_STATUS, STOP_REASON} from '../store/draft/draftConstants';
+import {interruptListening} from '../store/dictation/dictationThunks';
+import {DRAFT_STATUS} from '../store/draft/draftConstants';
 import {selectDraftStatus} from '../store/draft/draftSelectors';
 import {selectSender} from '../store/pairing/sender';
 import {SPACING} from '../theme';
@@ -34,7 +34,7 @@ const DictateScreen = ({navigation}) => {
 
   // Hands-free listening must not continue behind another tab.
   useEffect(
-    () => navigation.addListener('blur', () => dispatch(stopListening(STOP_REASON.interrupted))),
+    () => navigation.addListener('blur', () => dispatch(interruptListening())),
     [dispatch, navigation],
   );
 

@@ -3,6 +3,7 @@ import {createTestPortals} from '../../test/support/createTestPortals';
 import {PHRASE, renderPairedApp} from '../../test/support/renderApp';
 import {
   advanceTime,
+  applyDeviceEvent,
   fireTalkButtonEvent,
   getButton,
   pressButton,
@@ -42,6 +43,26 @@ test('a slide to the left cancels', async () => {
   await fireTalkButtonEvent('responderMove', {offsetX: -120});
   await fireTalkButtonEvent('responderRelease');
   await waitForTransition();
+
+  expect(screen.getByText('Скажите, например')).toBeOnTheScreen();
+});
+
+test('the move of a second finger does not cancel', async () => {
+  const {holdAndSpeak} = await renderPairedApp();
+  await holdAndSpeak(PHRASE);
+
+  await fireTalkButtonEvent('responderMove', {identifier: 1, offsetX: -190});
+
+  expect(screen.getByText('Слушаю…')).toBeOnTheScreen();
+});
+
+test('hands-free Cancel still works while the final result is awaited', async () => {
+  const {services} = await renderPairedApp();
+  services.speechRecognizer.phrase = PHRASE;
+  await applyDeviceEvent(services.quickStart.runShortcut);
+  await fireTalkButtonEvent('responderGrant');
+
+  await pressButton('Отмена');
 
   expect(screen.getByText('Скажите, например')).toBeOnTheScreen();
 });

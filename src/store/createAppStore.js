@@ -7,6 +7,7 @@ import directorySlice from './directory/directorySlice';
 import {addCountdownListener} from './draft/addCountdownListener';
 import draftSlice from './draft/draftSlice';
 import messagesSlice from './messages/messagesSlice';
+import {addRevocationListener} from './pairing/addRevocationListener';
 import pairingAttemptSlice from './pairing/pairingAttemptSlice';
 import pairingSlice from './pairing/pairingSlice';
 import {addPersistenceListener} from './persistence/addPersistenceListener';
@@ -35,6 +36,7 @@ export function createAppStore(services) {
   addListeningTimeoutListeners(addListener);
   addCountdownListener(addListener);
   addIndexListener(addListener);
+  addRevocationListener(addListener);
   addPersistenceListener(addListener);
 
   const store = configureStore({

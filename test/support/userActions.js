@@ -3,7 +3,7 @@ import {State} from 'react-native-gesture-handler';
 
 // Long enough for a screen transition and for the guard against early taps.
 const SETTLE_DURATION_MS = 400;
-const TOUCH_ORIGIN = {pageX: 200, pageY: 600};
+const TOUCH_ORIGIN = {identifier: 0, pageX: 200, pageY: 600};
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -48,9 +48,15 @@ export function typeText(label, text) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export function fireTalkButtonEvent(eventName, {offsetX = 0, offsetY = 0} = {}) {
-  const nativeEvent = {pageX: TOUCH_ORIGIN.pageX + offsetX, pageY: TOUCH_ORIGIN.pageY + offsetY};
-  return fireEvent(getButton('Микрофон'), eventName, {nativeEvent});
+/** Finger 0 holds the button; any other `identifier` is a second finger on the screen. */
+export function fireTalkButtonEvent(eventName, {identifier = 0, offsetX = 0, offsetY = 0} = {}) {
+  const touch = {
+    identifier,
+    pageX: TOUCH_ORIGIN.pageX + offsetX,
+    pageY: TOUCH_ORIGIN.pageY + offsetY,
+  };
+  const touches = identifier === 0 ? [touch] : [touch, TOUCH_ORIGIN];
+  return fireEvent(getButton('Микрофон'), eventName, {nativeEvent: {...touch, touches}});
 }
 
 /** Drags the Countdown screen `distance` points from its left edge, and lets go. */

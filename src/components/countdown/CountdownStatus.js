@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMountGuard} from '../../hooks/useMountGuard';
 import {selectIsScreenReaderEnabled} from '../../store/app/appSlice';
 import {DRAFT_STATUS} from '../../store/draft/draftConstants';
@@ -21,6 +22,8 @@ const CountdownStatus = ({draft: {status, remainingSeconds, pauseReason}}) => {
   // With VoiceOver the countdown never runs, so there is nothing to continue.
   const canContinue = !useSelector(selectIsScreenReaderEnabled);
   const continueCountdown = useMountGuard(() => dispatch(startCountdown()));
+  const pauseText = pauseReason && t(`countdown.pauseReasons.${pauseReason}`);
+  useAnnouncement(pauseText);
 
   if (status === DRAFT_STATUS.countdown) {
     return (
@@ -54,7 +57,7 @@ const CountdownStatus = ({draft: {status, remainingSeconds, pauseReason}}) => {
       ) : null}
       <Chip label={t('countdown.paused')} icon="pause" tone="warning" />
       <AppText variant="secondary" isCentered>
-        {t(`countdown.pauseReasons.${pauseReason}`)}
+        {pauseText}
       </AppText>
     </View>
   );

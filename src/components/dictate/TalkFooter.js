@@ -3,7 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {stopListening} from '../../store/dictation/dictationThunks';
 import {STOP_REASON} from '../../store/draft/draftConstants';
-import {selectIsListening, selectIsListeningHandsFree} from '../../store/draft/draftSelectors';
+import {
+  selectDraft,
+  selectIsListening,
+  selectIsMicrophoneOpen,
+} from '../../store/draft/draftSelectors';
 import {cancelDraft} from '../../store/draft/draftThunks';
 import {MIN_TOUCH_SIZE} from '../../theme';
 import AppText from '../AppText';
@@ -17,7 +21,9 @@ const TalkFooter = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const isListening = useSelector(selectIsListening);
-  const isHandsFree = useSelector(selectIsListeningHandsFree);
+  const isHandsFree = useSelector(
+    state => selectIsMicrophoneOpen(state) && selectDraft(state).isHandsFree,
+  );
 
   const handsFreeButtons = [
     {label: t('common.cancel'), icon: 'close', onPress: () => dispatch(cancelDraft())},

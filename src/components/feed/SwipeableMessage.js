@@ -9,8 +9,8 @@ import MessageCard from './MessageCard';
 
 const DELETE_DISTANCE = 90;
 
-function renderDeleteIndicator() {
-  return <DeleteIndicator />;
+function renderDeleteIndicator(swipeProgress) {
+  return <DeleteIndicator swipeProgress={swipeProgress} />;
 }
 
 // A feed row that a swipe to the left deletes.

@@ -20,7 +20,7 @@ const Sheet = ({isFullHeight, onDismiss, children}) => {
   const handleBackdropPress = useMountGuard(onDismiss);
 
   return (
-    <View style={styles.fullHeight} onAccessibilityEscape={onDismiss}>
+    <View style={styles.fullHeight} collapsable={false} onAccessibilityEscape={onDismiss}>
       {/* Outside the sheet, so that it closes the screen whatever state the sheet is in. */}
       <Pressable
         accessible={false}

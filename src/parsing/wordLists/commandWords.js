@@ -99,3 +99,8 @@ export const RECIPIENT_CONNECTORS = new Set(
 
 /** "From", which describes the recipient in «Ивану из бухгалтерии» (to Ivan from accounting). */
 export const QUALIFIER_PREPOSITION = 'из';
+
+/** Words that only introduce a message: «чтобы» (so that), «о том, что» (about the fact that). */
+export const BODY_CONNECTIVES = new Set(
+  splitWords('что чтобы чтоб пусть пожалуйста о об про то том насчет'),
+);

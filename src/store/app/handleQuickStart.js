@@ -5,14 +5,9 @@ import {selectIsPairingInProgress} from '../pairing/pairingAttemptSlice';
 import {selectSender} from '../pairing/sender';
 import {homeRequested, quickStartRefused, selectIsAppActive, selectLaunchStatus} from './appSlice';
 
-// The microphone cannot open in the background, and a pairing in progress keeps its screen.
-// Until then the request stays pending.
+// The microphone cannot open in the background, so a request stays pending until this is true.
 function selectCanTakeRequest(state) {
-  return (
-    selectLaunchStatus(state) === 'ready' &&
-    selectIsAppActive(state) &&
-    !selectIsPairingInProgress(state)
-  );
+  return selectLaunchStatus(state) === 'ready' && selectIsAppActive(state);
 }
 
 /** Opens Dictate listening hands-free if the app intent has left a request. */
@@ -22,7 +17,7 @@ export const handleQuickStart =
     if (!selectCanTakeRequest(getState()) || !(await quickStart.consumePendingRequest())) {
       return;
     }
-    if (selectIsMicrophoneOpen(getState())) {
+    if (selectIsMicrophoneOpen(getState()) || selectIsPairingInProgress(getState())) {
       return;
     }
 

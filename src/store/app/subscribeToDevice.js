@@ -1,6 +1,6 @@
-import {stopListening} from '../dictation/dictationThunks';
+import {interruptListening} from '../dictation/dictationThunks';
 import {refreshStaleDirectory} from '../directory/directoryThunks';
-import {PAUSE_REASON, STOP_REASON} from '../draft/draftConstants';
+import {PAUSE_REASON} from '../draft/draftConstants';
 import {countdownPaused} from '../draft/draftSlice';
 import {retryUnreachablePairing} from '../pairing/pairingThunks';
 import {activeStateChanged, connectionChanged, screenReaderChanged} from './appSlice';
@@ -17,7 +17,7 @@ export const subscribeToDevice = () => (dispatch, getState, services) => {
       dispatch(retryUnreachablePairing());
       dispatch(refreshStaleDirectory());
     } else {
-      dispatch(stopListening(STOP_REASON.interrupted));
+      dispatch(interruptListening());
       dispatch(countdownPaused(PAUSE_REASON.appInactive));
     }
   }

@@ -1,3 +1,4 @@
+import {hasMessageBegun} from '../../parsing';
 import {DRAFT_STATUS, STOP_REASON} from '../draft/draftConstants';
 import {selectDraft, selectIsListening, selectParsedTranscript} from '../draft/draftSelectors';
 import {stopListening} from './dictationThunks';
@@ -31,7 +32,7 @@ export function addListeningTimeoutListeners(addListener) {
       clearTimeout(silenceTimeoutId);
       const {status, isHandsFree} = selectDraft(getState());
       if (status === DRAFT_STATUS.listening && isHandsFree) {
-        const hasBody = selectParsedTranscript(getState()).body !== '';
+        const hasBody = hasMessageBegun(selectParsedTranscript(getState()).body);
         silenceTimeoutId = setTimeout(
           () => dispatch(stopListening(STOP_REASON.silence)),
           hasBody ? SILENCE_TIMEOUT_AFTER_BODY_MS : SILENCE_TIMEOUT_BEFORE_BODY_MS,

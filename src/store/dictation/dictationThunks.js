@@ -3,7 +3,7 @@ import {
   selectDraft,
   selectDraftStatus,
   selectIsListening,
-  selectIsListeningHandsFree,
+  selectIsMicrophoneOpen,
 } from '../draft/draftSelectors';
 import {
   draftCleared,
@@ -17,7 +17,7 @@ const MIN_HOLD_DURATION_MS = 400;
 const STARTABLE_STATUSES = [DRAFT_STATUS.idle, DRAFT_STATUS.notFound, DRAFT_STATUS.emptyBody];
 
 function selectIsHolding(state) {
-  return selectIsListening(state) && !selectIsListeningHandsFree(state);
+  return selectIsListening(state) && !selectDraft(state).isHandsFree;
 }
 
 export const startListening =
@@ -31,6 +31,13 @@ export const startListening =
 export const stopListening = stopReason => (dispatch, getState) => {
   if (selectIsListening(getState())) {
     dispatch(listeningStopped(stopReason));
+  }
+};
+
+/** Unlike the other stops, this one also counts while the final result is awaited. */
+export const interruptListening = () => (dispatch, getState) => {
+  if (selectIsMicrophoneOpen(getState())) {
+    dispatch(listeningStopped(STOP_REASON.interrupted));
   }
 };
 
@@ -67,4 +74,4 @@ const dispatchWhileHolding = action => (dispatch, getState) => {
 
 export const cancelHold = () => dispatchWhileHolding(draftCleared());
 export const lockHold = () => dispatchWhileHolding(handsFreeEnabled());
-export const interruptHold = () => dispatchWhileHolding(stopListening(STOP_REASON.interrupted));
+export const interruptHold = () => dispatchWhileHolding(interruptListening());

@@ -23,6 +23,7 @@ test.each([
   [8000, 'Скажи'],
   [8000, 'Скажи Ивану Петрову'],
   [8000, 'Скажи Ивану Петрову, что'],
+  [8000, 'Скажи Ивану Петрову, чтобы'],
 ])('ends %i ms after the text «%s»', async (timeoutMs, transcript) => {
   const {getDraft} = await createListeningStore(transcript);
 
@@ -66,4 +67,12 @@ test('counts down a phrase without a command word that Done ended', async () => 
   await advanceTime(100);
 
   expect(getDraft().status).toBe('countdown');
+});
+
+test('pauses a phrase that silence ended after an introductory word', async () => {
+  const {getDraft} = await createListeningStore('Скажи Ивану Петрову, чтобы');
+
+  await advanceTime(20000);
+
+  expect(getDraft().status).toBe('paused');
 });

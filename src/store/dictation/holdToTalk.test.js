@@ -162,3 +162,15 @@ test('gives the recogniser at most 100 hints', async () => {
 
   expect(services.speechRecognizer.sessions[0].hints).toHaveLength(100);
 });
+
+test('pauses if the app was inactive between the release and the final result', async () => {
+  const {startSpeaking, dispatch, getDraft, services} = await createPairedStore();
+  await startSpeaking(PHRASE);
+  dispatch(releaseHold());
+
+  services.appLifecycle.setActive(false);
+  services.appLifecycle.setActive(true);
+  await advanceTime(10000);
+
+  expect(getDraft().status).toBe('paused');
+});

@@ -1,4 +1,4 @@
-import {PARSE_OUTCOME} from '../../parsing';
+import {hasMessageBegun, PARSE_OUTCOME} from '../../parsing';
 import {SPEECH_ERROR} from '../../services/speechError';
 import {ABORT_REASON, DRAFT_STATUS, PAUSE_REASON, STOP_REASON} from '../draft/draftConstants';
 import {selectDraft, selectParsedTranscript} from '../draft/draftSelectors';
@@ -17,7 +17,7 @@ function getAbortReason(stopReason) {
     : ABORT_REASON.nothingHeard;
 }
 
-function getPauseReason({outcome, hasCommand}, stopReason) {
+function getPauseReason({outcome, hasCommand, body}, stopReason) {
   if (outcome === PARSE_OUTCOME.unconfirmed) {
     return PAUSE_REASON.unconfirmed;
   }
@@ -26,7 +26,10 @@ function getPauseReason({outcome, hasCommand}, stopReason) {
       return null;
     case STOP_REASON.silence:
       // Without a command word, the phrase may be overheard conversation.
-      return hasCommand ? null : PAUSE_REASON.noCommand;
+      if (!hasCommand) {
+        return PAUSE_REASON.noCommand;
+      }
+      return hasMessageBegun(body) ? null : PAUSE_REASON.interrupted;
     case STOP_REASON.timeLimit:
       return PAUSE_REASON.timeLimit;
     default:

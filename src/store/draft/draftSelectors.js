@@ -21,10 +21,6 @@ export function selectIsListening(state) {
   return status === DRAFT_STATUS.startingRecognition || status === DRAFT_STATUS.listening;
 }
 
-export function selectIsListeningHandsFree(state) {
-  return selectIsListening(state) && state.draft.isHandsFree;
-}
-
 /** Capture continues for a moment after the stop, so this includes `resolving`. */
 export function selectIsMicrophoneOpen(state) {
   return selectIsListening(state) || selectDraftStatus(state) === DRAFT_STATUS.resolving;

@@ -6,12 +6,7 @@ import {MESSAGE_STATUS} from '../messages/messageStatus';
 import {deliverMessage} from '../messages/messageThunks';
 import {selectCountdownSeconds} from '../settings/settingsSlice';
 import {DRAFT_STATUS, PAUSE_REASON} from './draftConstants';
-import {
-  selectDraft,
-  selectDraftStatus,
-  selectHasUnsavedText,
-  selectIsAwaitingSend,
-} from './draftSelectors';
+import {selectDraft, selectDraftStatus, selectIsAwaitingSend} from './draftSelectors';
 import {
   countdownStarted,
   draftCleared,
@@ -83,7 +78,7 @@ export const sendDraft = () => async (dispatch, getState) => {
 /** Discards the draft. One that has a recipient and text stays in the feed as cancelled. */
 export const cancelDraft = () => (dispatch, getState) => {
   const {edits} = selectDraft(getState());
-  if (selectHasUnsavedText(getState()) && edits.recipient) {
+  if (edits?.recipient && getBodyLength(edits.body) > 0) {
     dispatch(storeDraft(edits));
   }
 

@@ -74,3 +74,12 @@ test('a reopened message is sent under a new localId', async () => {
   ]);
   expect(getMessages()[0].localId).not.toBe(cancelledMessage.localId);
 });
+
+test('a cancellation during Edit keeps the corrected recipient', async () => {
+  const {dispatch, getMessages, portal} = await createEditingStore({});
+  dispatch(editsChanged({recipient: portal.colleagues[1]}));
+
+  dispatch(cancelDraft());
+
+  expect(getMessages()).toMatchObject([{status: 'cancelled', recipientId: '2'}]);
+});

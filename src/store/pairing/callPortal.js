@@ -1,12 +1,14 @@
+import {createAction} from '@reduxjs/toolkit';
 import {PORTAL_ERROR, PortalError, throwStorageError} from '../../services/portal/PortalError';
 import {selectActivePairing} from './pairingSlice';
-import {invalidatePairing} from './unpairingThunks';
 
 const REVOCATION_CODES = [PORTAL_ERROR.invalidToken, PORTAL_ERROR.userDeactivated];
 
+export const tokenRejected = createAction('pairing/tokenRejected');
+
 /**
- * Runs `sendRequest(credentials)` on behalf of `pairing`, and invalidates that pairing if the
- * portal rejects its token. Rejects with a PortalError.
+ * Runs `sendRequest(credentials)` on behalf of `pairing`, and dispatches `tokenRejected` if the
+ * portal refuses that pairing. Rejects with a PortalError.
  */
 export const callPortal = (pairing, sendRequest) => async (dispatch, getState, services) => {
   const {networkMonitor, tokenStorage} = services;
@@ -28,7 +30,7 @@ export const callPortal = (pairing, sendRequest) => async (dispatch, getState, s
   } catch (error) {
     // A rejection of an earlier token says nothing about the current one.
     if (REVOCATION_CODES.includes(error.code) && isPairingCurrent()) {
-      dispatch(invalidatePairing(error.code));
+      dispatch(tokenRejected(error.code));
     }
     throw error;
   }

@@ -5,6 +5,7 @@ import {
   PHRASE,
 } from '../../../test/support/testStores';
 import {PortalError} from '../../services/portal/PortalError';
+import {refreshDirectory} from '../directory/directoryThunks';
 import {callPortal} from './callPortal';
 import {selectActivePairing, selectRevocationCode} from './pairingSlice';
 import {unpairDevice} from './unpairingThunks';
@@ -79,4 +80,15 @@ test('a missing token ends the pairing', async () => {
   await sendPhrase(PHRASE);
 
   expect(selectRevocationCode(getState())).toBe('invalidToken');
+});
+
+test('a 401 during a hold keeps the dictated text in the feed', async () => {
+  const {startSpeaking, dispatch, getMessages, portal} = await createPairedStore();
+  await startSpeaking(PHRASE);
+  await advanceTime(2000);
+  portal.revokeTokens();
+
+  await dispatch(refreshDirectory());
+
+  expect(getMessages()).toMatchObject([{status: 'cancelled', body: 'встреча в три'}]);
 });

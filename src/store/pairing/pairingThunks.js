@@ -26,14 +26,12 @@ const exchangeCode = payload => async (dispatch, getState, services) => {
   dispatch(cancelDraft());
   dispatch(pairingCreated({portalUrl: payload.portalUrl, userId, userName, pairedAt}));
   dispatch(demoModeChanged(false));
-  return userName;
 };
 
 const pairWithPortal = payload => async (dispatch, getState) => {
   dispatch(pairingRequested(payload));
-  let userName;
   try {
-    userName = await dispatch(exchangeCode(payload));
+    await dispatch(exchangeCode(payload));
   } catch (error) {
     dispatch(pairingRequestFailed(serializeError(error)));
     if (selectPairingAttempt(getState()).wasReactivatedDuringRequest) {
@@ -46,8 +44,15 @@ const pairWithPortal = payload => async (dispatch, getState) => {
   await dispatch(refreshDirectory());
   dispatch(pairingAttemptReset());
   dispatch(homeRequested());
-  const portalAddress = formatPortalAddress(payload.portalUrl);
-  dispatch(noticePosted({name: 'paired', values: {userName, portalAddress}}));
+  // The directory request can already have ended the pairing.
+  const pairing = selectActivePairing(getState());
+  if (pairing) {
+    const values = {
+      userName: pairing.userName,
+      portalAddress: formatPortalAddress(pairing.portalUrl),
+    };
+    dispatch(noticePosted({name: 'paired', values}));
+  }
 };
 
 /** Handles one camera frame. A code that stays in view causes one request. */

@@ -1,5 +1,6 @@
 import {PORTAL_URL} from '../../../test/support/createTestPortals';
 import {advanceTime, createUnpairedStore} from '../../../test/support/testStores';
+import {selectNotice} from '../app/appSlice';
 import {selectHasDirectory} from '../directory/directorySelectors';
 import {setDemoMode} from '../settings/setDemoMode';
 import {selectIsDemoMode} from '../settings/settingsSlice';
@@ -78,4 +79,13 @@ test('stays unpaired when the token cannot be stored', async () => {
 
   expect(selectActivePairing(getState())).toBeNull();
   expect(selectPairingAttempt(getState()).requestError.code).toBe('storageFailed');
+});
+
+test('reports no success when the portal rejects the new token at once', async () => {
+  const {pairDevice, getState, portal} = await createUnpairedStore();
+  portal.switches.unauthorized = true;
+
+  await pairDevice();
+
+  expect(selectNotice(getState())).toBeNull();
 });

@@ -1,8 +1,7 @@
 import {noticePosted} from '../app/appSlice';
 import {draftCleared} from '../draft/draftSlice';
-import {cancelDraft} from '../draft/draftThunks';
-import {demoModeChanged, selectIsDemoMode} from '../settings/settingsSlice';
-import {pairingRemoved, pairingRevoked, selectActivePairing} from './pairingSlice';
+import {demoModeChanged} from '../settings/settingsSlice';
+import {pairingRemoved, selectActivePairing} from './pairingSlice';
 
 function ignoreError() {}
 
@@ -11,15 +10,6 @@ export const discardToken =
   () =>
   (dispatch, getState, {tokenStorage}) =>
     tokenStorage.deleteToken().catch(ignoreError);
-
-/** Ends a pairing that the portal no longer accepts. The feed is kept. */
-export const invalidatePairing = revocationCode => (dispatch, getState) => {
-  if (!selectIsDemoMode(getState())) {
-    dispatch(cancelDraft());
-  }
-  dispatch(pairingRevoked(revocationCode));
-  dispatch(discardToken());
-};
 
 /** Deletes the token, the directory and the feed. It needs no connection. */
 export const unpairDevice = () => async (dispatch, getState, services) => {

@@ -164,7 +164,7 @@ const SCENARIOS = {
     await capture('countdown-voiceover', 'Отправка на паузе');
     await preview.setSwitch('VoiceOver', false);
     await preview.pressPanelButton('Kill and relaunch');
-    await capture('countdown-long-content', /Черновик сохранился/);
+    await capture('countdown-long-content', /Черновик восстановлен/);
   },
 
   async feed(preview, capture) {
