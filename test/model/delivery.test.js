@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {selectSender} from '../../src/store/pairing/sender';
 import {advanceTime, createPairedStore} from '../support/testStores';
 import {COMMANDS} from './commands';
 import {createDeliveryModel} from './createDeliveryModel';
@@ -56,6 +57,10 @@ test('no sequence of events loses a message, doubles one or sends one unasked', 
     for (const [commandName, choice] of steps) {
       await COMMANDS[commandName](run, choice);
       await advanceTime(0);
+      if (!selectSender(run.app.getState())) {
+        // A revocation cancels the draft.
+        run.model.clearDraft();
+      }
       expectNothingDoubled(run);
       expectNothingSentUnasked(run);
       expectSentMessagesArrived(run);
