@@ -22,7 +22,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = [
-  {ignores: ['ios/', 'coverage/', 'test-results/', 'vendor/']},
+  {ignores: ['build/', 'coverage/', 'ios/', 'test-results/', 'vendor/']},
   js.configs.recommended,
   ...reactNativeConfig,
   {

@@ -28,7 +28,19 @@ before(() => {
 });
 
 test('hermesc compiles the iOS release bundle', () => {
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', BYTECODE_PATH, BUNDLE_PATH]);
+  const [program, ...programArguments] = [process.env.HERMESC_EMULATOR, HERMESC_PATH].filter(
+    Boolean,
+  );
+
+  execFileSync(program, [
+    ...programArguments,
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-out',
+    BYTECODE_PATH,
+    BUNDLE_PATH,
+  ]);
 
   assert.ok(fs.statSync(BYTECODE_PATH).size > 0);
 });
