@@ -5,7 +5,7 @@ import NoticeHost from './components/layout/NoticeHost';
 import RootNavigator from './navigation/RootNavigator';
 import LaunchScreen from './screens/LaunchScreen';
 import RecoveryScreen from './screens/RecoveryScreen';
-import {selectLaunchStatus} from './store/app/appSlice';
+import {selectHomeRequestCount, selectLaunchStatus} from './store/app/appSlice';
 import {launchApp} from './store/app/launchApp';
 import {subscribeToDevice} from './store/app/subscribeToDevice';
 import {cancelDraft} from './store/draft/draftThunks';
@@ -18,6 +18,7 @@ function renderFallback({resetErrorBoundary}) {
 const AppContent = () => {
   const dispatch = useDispatch();
   const launchStatus = useSelector(selectLaunchStatus);
+  const homeRequestCount = useSelector(selectHomeRequestCount);
 
   useEffect(() => {
     const unsubscribe = dispatch(subscribeToDevice());
@@ -32,8 +33,12 @@ const AppContent = () => {
     return <RecoveryScreen reason={launchStatus} onRetry={() => dispatch(launchApp())} />;
   }
   return (
-    // A countdown that the user can no longer see must not send.
-    <ErrorBoundary fallbackRender={renderFallback} onError={() => dispatch(cancelDraft())}>
+    // No countdown may run behind the recovery screen: an error cancels the draft, and a quick
+    // start brings the navigator back.
+    <ErrorBoundary
+      fallbackRender={renderFallback}
+      onError={() => dispatch(cancelDraft())}
+      resetKeys={[homeRequestCount]}>
       <RootNavigator />
       <NoticeHost />
     </ErrorBoundary>

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {PHRASE, renderPairedApp} from '../test/support/renderApp';
-import {advanceTime, getButton, pressButton} from '../test/support/userActions';
+import {advanceTime, applyDeviceEvent, getButton, pressButton} from '../test/support/userActions';
 import * as colleagueNames from './utils/colleagueNames';
 
 afterEach(() => jest.restoreAllMocks());
@@ -27,20 +27,38 @@ test('offers to retry after a failed read, and then opens with the data', async 
   expect(screen.getByText('Ольга Соколова')).toBeOnTheScreen();
 });
 
-test('a render error on Countdown shows the recovery screen and cancels the draft', async () => {
-  const {dictatePhrase} = await renderPairedApp();
-  jest.spyOn(console, 'error').mockImplementation();
-  const describeColleague = jest
-    .spyOn(colleagueNames, 'describeColleague')
-    .mockImplementation(() => {
+describe('after a render error on Countdown', () => {
+  async function renderRecoveryScreen() {
+    const app = await renderPairedApp();
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(colleagueNames, 'describeColleague').mockImplementation(() => {
       throw new Error('Render failed');
     });
+    await app.dictatePhrase(PHRASE);
+    await advanceTime(10000);
+    colleagueNames.describeColleague.mockRestore();
+    return app;
+  }
 
-  await dictatePhrase(PHRASE);
-  await advanceTime(10000);
-  expect(screen.getByText('Что-то пошло не так')).toBeOnTheScreen();
-  describeColleague.mockRestore();
-  await pressButton('Повторить');
+  test('shows the recovery screen', async () => {
+    await renderRecoveryScreen();
 
-  expect(getButton(/Иван Петров, Отменено/)).toBeOnTheScreen();
+    expect(screen.getByText('Что-то пошло не так')).toBeOnTheScreen();
+  });
+
+  test('Retry returns to the app, where the draft is cancelled', async () => {
+    await renderRecoveryScreen();
+
+    await pressButton('Повторить');
+
+    expect(getButton(/Иван Петров, Отменено/)).toBeOnTheScreen();
+  });
+
+  test('a quick start listens on Dictate, not behind the recovery screen', async () => {
+    const {services} = await renderRecoveryScreen();
+
+    await applyDeviceEvent(services.quickStart.runShortcut);
+
+    expect(screen.getByText('Слушаю…')).toBeOnTheScreen();
+  });
 });
