@@ -1,7 +1,9 @@
 import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {createNameIndex, searchColleagues} from '../../parsing';
+import {useSelector} from 'react-redux';
+import {searchColleagues} from '../../parsing';
+import {selectNameIndex} from '../../store/directory/directorySelectors';
 import {SPACING} from '../../theme';
 import NoSearchResults from '../NoSearchResults';
 import SearchField from '../SearchField';
@@ -12,17 +14,14 @@ function filterCandidates(candidates, query, nameIndex) {
   if (query.trim() === '') {
     return candidates;
   }
-  const matches = new Set(searchColleagues(query, nameIndex, candidates.length));
-  return candidates.filter(({colleague}) => matches.has(colleague));
+  const matchingIds = new Set(searchColleagues(query, nameIndex, Infinity).map(({id}) => id));
+  return candidates.filter(({colleague}) => matchingIds.has(colleague.id));
 }
 
 // A long list of matches under a filter field.
 const FilterableCandidateList = ({candidates, onSelect}) => {
   const [query, setQuery] = useState('');
-  const nameIndex = useMemo(
-    () => createNameIndex(candidates.map(({colleague}) => colleague)),
-    [candidates],
-  );
+  const nameIndex = useSelector(selectNameIndex);
 
   return (
     <>
