@@ -47,9 +47,11 @@ export function findSimilarWords({text, stem}, {wordsByKey}) {
   }
 
   const maxDistance = stem.length >= LONG_STEM_LENGTH ? 2 : 1;
-  for (const key of getLookupKeys(text)) {
+  const lookupKeys = getLookupKeys(text);
+  for (const key of lookupKeys) {
     addWords(wordsByKey.get(key) ?? [], stem, maxDistance + 1);
   }
-  addWords(findWordsWithAdjacentKey(getLookupKeys(text).pop(), wordsByKey), stem, maxDistance);
+  const stemKey = lookupKeys[lookupKeys.length - 1];
+  addWords(findWordsWithAdjacentKey(stemKey, wordsByKey), stem, maxDistance);
   return distancesByWord;
 }

@@ -18,9 +18,7 @@ export function selectHasDirectory(state) {
   return selectColleagues(state) !== NO_COLLEAGUES;
 }
 
-export const selectNameIndex = createLatestSelector([selectColleagues], colleagues =>
-  createNameIndex(colleagues),
-);
+export const selectNameIndex = createLatestSelector([selectColleagues], createNameIndex);
 
 export const selectActiveColleaguesById = createLatestSelector(
   [selectColleagues],

@@ -1,17 +1,15 @@
+import {MAX_HINT_COUNT} from '../../services/speechLimits';
 import {createLatestSelector} from '../createLatestSelector';
 import {selectRecentRecipients} from '../messages/messageSelectors';
 import {selectActiveColleaguesById} from './directorySelectors';
 
-// The limit of `contextualStrings` in Apple's speech recogniser.
-const MAX_SUGGESTION_COUNT = 100;
-
-/** Up to 100 colleagues, recent recipients first. */
+/** As many colleagues as the recogniser takes hints for, recent recipients first. */
 export const selectSuggestedColleagues = createLatestSelector(
   [selectRecentRecipients, selectActiveColleaguesById],
   (recentRecipients, colleaguesById) => {
-    const colleagues = new Set(recentRecipients.slice(0, MAX_SUGGESTION_COUNT));
+    const colleagues = new Set(recentRecipients.slice(0, MAX_HINT_COUNT));
     for (const colleague of colleaguesById.values()) {
-      if (colleagues.size === MAX_SUGGESTION_COUNT) {
+      if (colleagues.size === MAX_HINT_COUNT) {
         break;
       }
       colleagues.add(colleague);

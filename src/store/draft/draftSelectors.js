@@ -40,5 +40,5 @@ export function selectHasUnsavedText(state) {
 
 export const selectParsedTranscript = createLatestSelector(
   [selectTranscript, selectNameIndex],
-  (transcript, nameIndex) => parseTranscript(transcript, nameIndex),
+  parseTranscript,
 );

@@ -11,6 +11,7 @@ import {
   pairingRequested,
   pairingRequestFailed,
   pairingRequestSucceeded,
+  selectIsPairingInProgress,
   selectPairingAttempt,
 } from './pairingAttemptSlice';
 import {pairingCreated, selectActivePairing} from './pairingSlice';
@@ -59,13 +60,12 @@ const pairWithPortal = payload => async (dispatch, getState) => {
 export const handleScannedCode =
   qrText =>
   async (dispatch, getState, {allowedHttpOrigins}) => {
-    const attempt = selectPairingAttempt(getState());
-    if (attempt.step || selectActivePairing(getState())) {
+    if (selectIsPairingInProgress(getState()) || selectActivePairing(getState())) {
       return;
     }
     const {errorCode = null, portalUrl, code} = parsePairingPayload(qrText, allowedHttpOrigins);
     dispatch(codeScanned(errorCode));
-    if (!errorCode && code !== attempt.payload?.code) {
+    if (!errorCode && code !== selectPairingAttempt(getState()).payload?.code) {
       await dispatch(pairWithPortal({portalUrl, code}));
     }
   };

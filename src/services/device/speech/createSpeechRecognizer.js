@@ -1,8 +1,7 @@
+import {MAX_HINT_COUNT} from '../../speechLimits';
 import {createSpeechModuleClient} from './createSpeechModuleClient';
 import {startRecognitionSession} from './startRecognitionSession';
 
-// The limit of SFSpeechRecognitionRequest.contextualStrings.
-const MAX_HINT_COUNT = 100;
 const MIN_LEVEL_DECIBELS = -45;
 const MAX_LEVEL_DECIBELS = -15;
 
